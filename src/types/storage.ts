@@ -1,0 +1,52 @@
+import type { BoardDocument, BoardSummary } from "./board";
+import type { Capture, Token } from "./capture";
+import type { Settings } from "./settings";
+
+/** Each write is one transaction, and rejects with `StorageFullError` when the disk is full. */
+export interface DataRepository {
+  /** Opens and migrates the database. Resolves before any other method is called. */
+  open(): Promise<void>;
+
+  /** Title matches come first, then item matches; each group is sorted newest first. */
+  listBoards(searchText?: string): Promise<BoardSummary[]>;
+  getBoard(boardId: string): Promise<BoardDocument | null>;
+  createBoard(document: BoardDocument): Promise<void>;
+  /** Writes the rows of `document` that differ from `savedDocument`, the last stored version. */
+  updateBoard(document: BoardDocument, savedDocument: BoardDocument): Promise<void>;
+  /** Also deletes the board's capture and tokens. */
+  deleteBoard(boardId: string): Promise<void>;
+
+  /** Captures without a board, newest first. */
+  listUnfinishedCaptures(): Promise<Capture[]>;
+  getCapture(captureId: string): Promise<Capture | null>;
+  createCapture(capture: Capture): Promise<void>;
+  /** When `tokens` is given, it replaces all tokens of the capture. */
+  updateCapture(capture: Capture, tokens?: Token[]): Promise<void>;
+  deleteCapture(captureId: string): Promise<void>;
+
+  listTokens(captureId: string): Promise<Token[]>;
+  /** Saves `editedText` and `included` of existing tokens. */
+  updateTokens(tokens: Token[]): Promise<void>;
+
+  getSettings(): Promise<Settings>;
+  updateSettings(changes: Partial<Settings>): Promise<void>;
+}
+
+export interface StoredFile {
+  path: string;
+  byteCount: number;
+}
+
+/** Image files, addressed by a relative path such as `<id>.jpg`. */
+export interface ImageStore {
+  /** Rejects with `StorageFullError` when the disk is full. */
+  writeImage(path: string, bytes: Uint8Array): Promise<void>;
+  readImage(path: string): Promise<Uint8Array>;
+  /** Resolves to a URI for `Image`, or to null when the file is missing. */
+  getImageUri(path: string): Promise<string | null>;
+  /** Ignores paths that do not exist. */
+  deleteImages(paths: string[]): Promise<void>;
+  listImages(): Promise<StoredFile[]>;
+  /** Deletes the copies that the camera, the picker and exports leave in the cache directory. */
+  clearCaches(): Promise<void>;
+}
