@@ -2,7 +2,7 @@ import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import type { ThunkAction, UnknownAction } from "@reduxjs/toolkit";
 
 import type { Services } from "../types";
-import { createAutosaveMiddleware } from "./board/autosave";
+import { autosaveMiddleware } from "./board/autosave";
 import { boardSlice } from "./board/boardSlice";
 import { captureSlice } from "./capture/captureSlice";
 import { historySlice } from "./history/historySlice";
@@ -20,7 +20,7 @@ export function createAppStore(services: Services) {
         // Both checks traverse the whole state, including 100 undo snapshots, on each keystroke.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createAutosaveMiddleware(services)),
+      }).concat(autosaveMiddleware),
   });
 }
 

@@ -1,0 +1,41 @@
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+
+import { getRestorableItems } from "../../board/permanentChanges";
+import type { BoardDocument, Column, Item } from "../../types";
+import type { BoardState } from "./boardSlice";
+
+interface State {
+  board: BoardState;
+}
+
+const NO_ITEMS: Item[] = [];
+const NO_COLUMNS: Column[] = [];
+
+/** Returns null while no board is open. */
+export const selectBoardDocument = (state: State): BoardDocument | null =>
+  state.board.history?.document ?? null;
+
+export const selectItems = (state: State) => selectBoardDocument(state)?.items ?? NO_ITEMS;
+export const selectColumns = (state: State) => selectBoardDocument(state)?.columns ?? NO_COLUMNS;
+export const selectCanUndo = (state: State) => Boolean(state.board.history?.undoSteps.length);
+export const selectCanRedo = (state: State) => Boolean(state.board.history?.redoSteps.length);
+export const selectSaveError = (state: State) => state.board.saveError;
+
+export const selectHasPendingSave = (state: State) =>
+  !state.board.isSaveDiscarded && selectBoardDocument(state) !== state.board.savedDocument;
+
+/** Undo steps keep old item arrays alive, so the default WeakMap cache would keep an index of each. */
+const LATEST_RESULT_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };
+
+const selectItemsById = createSelector(
+  [selectItems],
+  (items) => new Map(items.map((item) => [item.id, item])),
+  LATEST_RESULT_ONLY,
+);
+
+export const selectItem = (state: State, itemId: string): Item | undefined =>
+  selectItemsById(state).get(itemId);
+
+/** Items that undo or redo can bring back. Their source links need re-matching too. */
+export const selectRestorableItems = (state: State): Item[] =>
+  state.board.history === null ? NO_ITEMS : getRestorableItems(state.board.history);

@@ -1,0 +1,3 @@
+export * from "./boardSelectors";
+export * from "./boardSlice";
+export * from "./persistence";
