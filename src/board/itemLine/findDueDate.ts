@@ -1,0 +1,107 @@
+import { formatISO, isExists } from "date-fns";
+
+import type { DateOnly } from "../../types";
+import { DATE_FORMATS, type DateParts } from "./dateFormats";
+import { getTextAfter, getTextBefore, type TextSpan } from "./lineText";
+
+/** The span includes the date's cue words. */
+export interface DueDateMatch extends TextSpan {
+  dueDate: DateOnly;
+}
+
+interface WrittenDate extends TextSpan, DateParts {
+  text: string;
+  textBefore: string;
+  textAfter: string;
+}
+
+interface Candidate extends DueDateMatch {
+  hasCue: boolean;
+}
+
+const WEEKDAY = "(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?";
+const ENGLISH_CUE = "\\b(?:due(?: date| by| on| before)?|deadline|by|before|until|till|eta|ddl)";
+const CHINESE_CUE = "(?:截止|截至|到期)(?:日期|时间|日|到|至|于)?|期限|最晚|最迟";
+/** Group 1 is a cue word. "on" and a weekday belong to the date but do not mark it as a deadline. */
+const DATE_PREFIX = new RegExp(
+  `(?:(${ENGLISH_CUE}|${CHINESE_CUE}) ?:? ?|\\bon |(?:^| )[在于])?(?:\\b${WEEKDAY}\\.?,? )?$`,
+  "i",
+);
+/** 前 also starts nouns and verbs, such as 前端 and 前往. */
+const CUE_SUFFIX =
+  /^ ?(?:[之以]前|前(?![端台往期景线沿]))|^ ?(?:截止|到期|为止)(?![\u3400-\u9fff])/;
+
+/** The date would be the tail of a number, path, file name, version, range or owner. */
+const ATTACHED_BEFORE = /([\d/_#$¥€£=@]|\w[-.]|\d[~:]|\bv|\b(version|ver\.?) )$/i;
+/** The date would be the head of a number, word, path, file name, time or range. */
+const ATTACHED_AFTER = /^([\w/%"]|[-.]\w|[~:]\d)/;
+const PARTITIVE = /^( of\b| ?的)/;
+const WORD = /^ ?[A-Za-z\u3400-\u9fff]/;
+/** Words that follow a date and are never counted by a fraction. */
+const LINK_WORD =
+  /^( (at|to|or|and|with|for|from|morning|afternoon|evening|noon|eod)\b| ?([到至或和]|[上中下]午|晚上))/i;
+const SENTENCE_START = /^ [A-Z\u3400-\u9fff]/;
+
+function findWrittenDates(foldedLine: string): WrittenDate[] {
+  const dates: WrittenDate[] = [];
+  const isClaimed = new Uint8Array(foldedLine.length);
+  for (const { pattern, readParts } of DATE_FORMATS) {
+    for (const match of foldedLine.matchAll(pattern)) {
+      const start = match.index;
+      const end = start + match[0].length;
+      const textBefore = getTextBefore(foldedLine, start);
+      const textAfter = getTextAfter(foldedLine, end);
+      const date = { ...readParts(match), start, end, text: match[0], textBefore, textAfter };
+      if (!isClaimed.subarray(start, end).includes(1) && !isPartOfLongerTerm(date)) {
+        isClaimed.fill(1, start, end);
+        dates.push(date);
+      }
+    }
+  }
+  return dates;
+}
+
+function isPartOfLongerTerm({ text, textBefore, textAfter }: WrittenDate): boolean {
+  // "Q1/2" and "A4/5" are codes, but the recognizer also drops the space in "report3/4".
+  const followsCodeLetter = /\b[A-Z]$/.test(textBefore);
+  const endsWithDaySuffix = /[日号曰]$/.test(text);
+  return (
+    followsCodeLetter ||
+    ATTACHED_BEFORE.test(textBefore) ||
+    (!endsWithDaySuffix && ATTACHED_AFTER.test(textAfter))
+  );
+}
+
+function isQuantity(date: WrittenDate, hasCue: boolean): boolean {
+  if (date.year === null && /\/\d+$/.test(date.text) && PARTITIVE.test(date.textAfter)) {
+    return true;
+  }
+  const precedesNoun = WORD.test(date.textAfter) && !LINK_WORD.test(date.textAfter);
+  const introducesItem = date.start === 0 && SENTENCE_START.test(date.textAfter);
+  return date.mayBeQuantity && precedesNoun && !introducesItem && !hasCue;
+}
+
+function createCandidate(date: WrittenDate, referenceYear: number): Candidate | null {
+  const prefix = DATE_PREFIX.exec(date.textBefore);
+  const suffix = CUE_SUFFIX.exec(date.textAfter);
+  const hasCue = prefix?.[1] !== undefined || suffix !== null;
+  const year = date.year ?? referenceYear;
+  if (!isExists(year, date.month - 1, date.day) || isQuantity(date, hasCue)) {
+    return null;
+  }
+  return {
+    start: date.start - (prefix?.[0].length ?? 0),
+    end: date.end + (suffix?.[0].length ?? 0),
+    dueDate: formatISO(new Date(year, date.month - 1, date.day), { representation: "date" }),
+    hasCue,
+  };
+}
+
+/** Finds the only date, or the only date with a cue word, in a line that `foldToAscii` returned. */
+export function findDueDate(foldedLine: string, referenceDate: Date): DueDateMatch | null {
+  const candidates = findWrittenDates(foldedLine).flatMap(
+    (date) => createCandidate(date, referenceDate.getFullYear()) ?? [],
+  );
+  const finalists = candidates.length > 1 ? candidates.filter(({ hasCue }) => hasCue) : candidates;
+  return finalists.length === 1 ? finalists[0] : null;
+}

@@ -1,0 +1,63 @@
+import { foldToAscii } from "./lineText";
+
+export interface LeadingMark {
+  /** The number of UTF-16 units that the marks and the space after them occupy. */
+  length: number;
+  checked: boolean;
+}
+
+const BULLET_PATTERNS = [
+  /^[•·∙⋅・･‧●○◦◯■▪▫◆◇►▶▸‣⁃➢➤→★☆]\ufe0f?/,
+  // These characters also start words, numbers and flags, so they count only before a space.
+  /^(->|=>|--|[-*+>.。一])(?= |$)/,
+  // The recognizer drops the space after a mark. "-v", "-5" and ".NET" stay text.
+  /^--?(?=[[@\u3400-\u9fff])|^-(?=[A-Za-z]{2})/,
+  /^[.。](?=[\u3400-\u9fff]|[A-Z][a-z])/,
+  /^\*(?=[[A-Za-z\u3400-\u9fff][^*]*$)/,
+  // List numbers. "1.5x" is a decimal number.
+  /^(\d{1,2}(\.(?!\d)|[)、](?!\d+[、个]))|\(\d{1,2}\)|[①-⑳])(?=.)/,
+];
+
+const CHECKED_BOX_PATTERNS = [
+  // The recognizer reads a tick as "/" or "V".
+  /^\[ ?[xX×✕✗✘✓✔√vV/]\ufe0f? ?\]/,
+  /^\( ?[xX×✕✗✘✓✔√] ?\)/,
+  /^[☑☒✅✓✔✗✘❌]\ufe0f?/,
+  /^[√×](?!\d)/,
+  // One bracket was not recognized.
+  /^\[ ?[xX×√](?=[ \u3400-\u9fff][^\]]*$)/,
+  /^[xX×√]\]/,
+];
+
+const EMPTY_BOX_PATTERNS = [
+  /^\[ ?[-_.·口]? ?\]/,
+  /^\( ?\)/,
+  /^[☐□▢◻⬜❏❑]\ufe0f?/,
+  // The recognizer reads an empty box as 口, which also starts words such as 口头.
+  /^口(?= |$|[A-Z][a-z])/,
+  // One bracket was not recognized.
+  /^\[(?=[^\]]*$)/,
+  /^\]/,
+];
+
+/** Returns the length of the first match and of a space after it, or 0 when nothing matches. */
+function measurePrefix(text: string, patterns: RegExp[]): number {
+  for (const pattern of patterns) {
+    const match = pattern.exec(text);
+    if (match) {
+      const length = match[0].length;
+      return text[length] === " " ? length + 1 : length;
+    }
+  }
+  return 0;
+}
+
+/** Finds a bullet or list number, a checkbox, or both. `line` must have normalized spaces. */
+export function findLeadingMark(line: string): LeadingMark | null {
+  const foldedLine = foldToAscii(line);
+  const bulletLength = measurePrefix(foldedLine, BULLET_PATTERNS);
+  const remainder = foldedLine.slice(bulletLength);
+  const checkedBoxLength = measurePrefix(remainder, CHECKED_BOX_PATTERNS);
+  const length = bulletLength + (checkedBoxLength || measurePrefix(remainder, EMPTY_BOX_PATTERNS));
+  return length === 0 ? null : { length, checked: checkedBoxLength > 0 };
+}
