@@ -1,0 +1,88 @@
+/**
+ * Turns the detector's probability map into rotated rectangles. The detector marks a shrunken core
+ * of each line, so a rectangle is fitted to each core and then expanded.
+ */
+import type { Point, Size } from "../types";
+import { findComponents, type Component } from "./findComponents";
+import type { GrayMap } from "./inferenceModels";
+import { getImagePoint, getRegionOffset, type TextRegion } from "./textRegion";
+
+const PIXEL_THRESHOLD = 0.3 * 255;
+const MIN_MEAN_PROBABILITY = 0.5 * 255;
+const MIN_CORE_AREA_PX = 4;
+/** The ratio of the expansion to a core's area over its perimeter. */
+const UNCLIP_RATIO = 1.6;
+/** A shorter core has no reliable direction and is taken as level. */
+const MIN_DIRECTED_ELONGATION = 2.5;
+
+function getMeanProbability({ data, width }: GrayMap, core: Component): number {
+  let sum = 0;
+  for (const { y, left, right } of core.runs) {
+    for (let index = y * width + left; index < y * width + right; index++) sum += data[index];
+  }
+  return sum / core.area;
+}
+
+/** Fits the rectangle that has the centroid and the second moments of `core`. */
+function fitRectangle(core: Component, scale: Point): TextRegion {
+  const sums = { x: 0, y: 0, xx: 0, yy: 0, xy: 0 };
+  for (const run of core.runs) {
+    const length = run.right - run.left;
+    const x = ((run.left + run.right) / 2) * scale.x;
+    const y = (run.y + 0.5) * scale.y;
+    sums.x += length * x;
+    sums.y += length * y;
+    sums.xx += length * (x * x + (length * scale.x) ** 2 / 12);
+    sums.yy += length * (y * y + scale.y ** 2 / 12);
+    sums.xy += length * x * y;
+  }
+  const center = { x: sums.x / core.area, y: sums.y / core.area };
+  const varianceX = sums.xx / core.area - center.x ** 2;
+  const varianceY = sums.yy / core.area - center.y ** 2;
+  const covariance = sums.xy / core.area - center.x * center.y;
+  const meanVariance = (varianceX + varianceY) / 2;
+  const spread = Math.hypot((varianceX - varianceY) / 2, covariance);
+  return {
+    center,
+    angle: Math.atan2(2 * covariance, varianceX - varianceY) / 2,
+    width: Math.sqrt(12 * (meanVariance + spread)),
+    height: Math.sqrt(12 * (meanVariance - spread)),
+  };
+}
+
+/** Returns the smallest rectangle at the angle of `frame` that holds every pixel of `core`. */
+function encloseCore(core: Component, scale: Point, frame: TextRegion): TextRegion {
+  const offsets = core.runs.flatMap(({ y, left, right }) =>
+    [left, right].map((x) => getRegionOffset(frame, { x: x * scale.x, y: (y + 0.5) * scale.y })),
+  );
+  const left = Math.min(...offsets.map(({ x }) => x));
+  const right = Math.max(...offsets.map(({ x }) => x));
+  const width = Math.max(scale.x, right - left);
+  return {
+    center: getImagePoint(frame, { x: (left + right) / 2, y: 0 }),
+    angle: frame.angle,
+    width,
+    height: (core.area * scale.x * scale.y) / width,
+  };
+}
+
+function createRegion(core: Component, scale: Point): TextRegion {
+  const fitted = fitRectangle(core, scale);
+  const isDirected = fitted.width >= MIN_DIRECTED_ELONGATION * fitted.height;
+  const region = encloseCore(core, scale, isDirected ? fitted : { ...fitted, angle: 0 });
+  const { width, height } = region;
+  const expansion = (UNCLIP_RATIO * width * height) / (width + height);
+  return { ...region, width: width + expansion, height: height + expansion };
+}
+
+/** Returns the text regions of `probabilityMap` in pixels of an image of `imageSize`. */
+export function extractRegions(probabilityMap: GrayMap, imageSize: Size): TextRegion[] {
+  const scale = {
+    x: imageSize.width / probabilityMap.width,
+    y: imageSize.height / probabilityMap.height,
+  };
+  return findComponents(probabilityMap, PIXEL_THRESHOLD)
+    .filter((core) => core.area >= MIN_CORE_AREA_PX)
+    .filter((core) => getMeanProbability(probabilityMap, core) >= MIN_MEAN_PROBABILITY)
+    .map((core) => createRegion(core, scale));
+}
