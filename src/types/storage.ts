@@ -2,16 +2,31 @@ import type { BoardDocument, BoardSummary } from "./board";
 import type { Capture, Token } from "./capture";
 import type { Settings } from "./settings";
 
+/** The database was written by a later version of the app, so this version must not change it. */
+export class NewerDatabaseError extends Error {
+  override name = "NewerDatabaseError";
+}
+
+export interface Page {
+  offset: number;
+  limit: number;
+}
+
 /** Each write is one transaction, and rejects with `StorageFullError` when the disk is full. */
 export interface DataRepository {
-  /** Opens and migrates the database. Resolves before any other method is called. */
+  /** Opens and migrates the database. Rejects with `NewerDatabaseError`; can be called again. */
   open(): Promise<void>;
 
   /** Title matches come first, then item matches; each group is sorted newest first. */
-  listBoards(searchText?: string): Promise<BoardSummary[]>;
+  listBoards(searchText?: string, page?: Page): Promise<BoardSummary[]>;
+  countBoards(): Promise<number>;
   getBoard(boardId: string): Promise<BoardDocument | null>;
+  /** Rejects unless `captureId` is null or names a stored capture that has no board. */
   createBoard(document: BoardDocument): Promise<void>;
-  /** Writes the rows of `document` that differ from `savedDocument`, the last stored version. */
+  /**
+   * Writes the rows of `document` that differ from `savedDocument`, the last stored version.
+   * Ignores a board that has been deleted.
+   */
   updateBoard(document: BoardDocument, savedDocument: BoardDocument): Promise<void>;
   /** Also deletes the board's capture and tokens. */
   deleteBoard(boardId: string): Promise<void>;
@@ -20,9 +35,12 @@ export interface DataRepository {
   listUnfinishedCaptures(): Promise<Capture[]>;
   getCapture(captureId: string): Promise<Capture | null>;
   createCapture(capture: Capture): Promise<void>;
-  /** When `tokens` is given, it replaces all tokens of the capture. */
+  /** When `tokens` is given, it replaces all tokens of the capture. Ignores a deleted capture. */
   updateCapture(capture: Capture, tokens?: Token[]): Promise<void>;
+  /** Also deletes the capture's tokens. Its board, if any, remains with a null `captureId`. */
   deleteCapture(captureId: string): Promise<void>;
+  /** Changes each `running` capture to `failed`. */
+  failRunningCaptures(): Promise<void>;
 
   listTokens(captureId: string): Promise<Token[]>;
   /** Saves `editedText` and `included` of existing tokens. */
@@ -30,6 +48,15 @@ export interface DataRepository {
 
   getSettings(): Promise<Settings>;
   updateSettings(changes: Partial<Settings>): Promise<void>;
+
+  /** The path of every image file that a capture references. */
+  listImagePaths(): Promise<string[]>;
+  /** Sets the image paths of every capture to null. */
+  clearImagePaths(): Promise<void>;
+  /** The size of the stored rows, or 0 when there is no board and no capture. */
+  getContentByteCount(): Promise<number>;
+  /** Deletes every row, including the settings. */
+  deleteAllRows(): Promise<void>;
 }
 
 export interface StoredFile {

@@ -1,0 +1,79 @@
+import type { DataRepository } from "../types";
+import * as boardQueries from "./boardQueries";
+import * as captureQueries from "./captureQueries";
+import { createConnection } from "./connection";
+import { selectNumber } from "./database";
+import type { SqlDatabase } from "./database";
+import { selectSettings, updateSettings } from "./settingsQueries";
+import { captureTable } from "./tables";
+
+const SELECT_CONTENT_BYTE_COUNT = `
+  SELECT iif(
+    EXISTS (SELECT 1 FROM boards) OR EXISTS (SELECT 1 FROM captures),
+    (page_count - freelist_count) * page_size,
+    0
+  )
+  FROM pragma_page_count, pragma_freelist_count, pragma_page_size
+`;
+
+export function createSqliteRepository(openDatabase: () => Promise<SqlDatabase>): DataRepository {
+  const { open, run, runInTransaction } = createConnection(openDatabase);
+
+  /** VACUUM returns the freed pages to the file system. It needs free space, so it may fail. */
+  async function deleteAndCompact(deleteRows: (database: SqlDatabase) => Promise<unknown>) {
+    await runInTransaction(deleteRows);
+    await run((database) => database.execAsync("VACUUM")).catch(() => undefined);
+  }
+
+  return {
+    open,
+
+    listBoards: (searchText, page) =>
+      run((database) => boardQueries.selectBoardSummaries(database, searchText, page)),
+    countBoards: () => run((database) => selectNumber(database, "SELECT count(*) FROM boards")),
+    getBoard: (boardId) => run((database) => boardQueries.selectBoard(database, boardId)),
+    createBoard: (document) =>
+      runInTransaction((database) => boardQueries.insertBoard(database, document)),
+    updateBoard: (document, savedDocument) =>
+      runInTransaction((database) => boardQueries.updateBoard(database, document, savedDocument)),
+    deleteBoard: (boardId) =>
+      runInTransaction((database) => boardQueries.deleteBoard(database, boardId)),
+
+    listUnfinishedCaptures: () => run(captureQueries.selectUnfinishedCaptures),
+    getCapture: (captureId) => run((database) => captureQueries.selectCapture(database, captureId)),
+    createCapture: (capture) =>
+      runInTransaction((database) => captureTable.insertRecords(database, [capture])),
+    updateCapture: (capture, tokens) =>
+      runInTransaction((database) => captureQueries.updateCapture(database, capture, tokens)),
+    deleteCapture: (captureId) =>
+      runInTransaction((database) =>
+        database.runAsync("DELETE FROM captures WHERE id = ?", [captureId]),
+      ),
+    failRunningCaptures: () =>
+      runInTransaction((database) =>
+        database.execAsync(
+          "UPDATE captures SET ocr_status = 'failed' WHERE ocr_status = 'running'",
+        ),
+      ),
+
+    listTokens: (captureId) => run((database) => captureQueries.selectTokens(database, captureId)),
+    updateTokens: (tokens) =>
+      runInTransaction((database) => captureQueries.updateTokens(database, tokens)),
+
+    getSettings: () => run(selectSettings),
+    updateSettings: (changes) => runInTransaction((database) => updateSettings(database, changes)),
+
+    listImagePaths: () => run(captureQueries.selectImagePaths),
+    clearImagePaths: () =>
+      runInTransaction((database) =>
+        database.execAsync(
+          "UPDATE captures SET original_path = NULL, corrected_path = NULL, thumbnail_path = NULL",
+        ),
+      ),
+    getContentByteCount: () => run((database) => selectNumber(database, SELECT_CONTENT_BYTE_COUNT)),
+    deleteAllRows: () =>
+      deleteAndCompact((database) =>
+        database.execAsync("DELETE FROM boards; DELETE FROM captures; DELETE FROM settings"),
+      ),
+  };
+}
