@@ -1,5 +1,6 @@
 import type { BoardDocument, Item } from "../types";
 import { insertEntry } from "./ordering";
+import { joinLines } from "./tokenText";
 
 /** An index within one kanban column, or within the whole list when `columnId` is null. */
 export interface ItemPosition {
@@ -105,8 +106,7 @@ export function getMergedItem(item: Item, nextItem: Item): Item {
   const owner = item.owner || nextItem.owner;
   const dueDate = item.dueDate ?? nextItem.dueDate;
   const textParts = [
-    item.text,
-    nextItem.text,
+    joinLines([item.text, nextItem.text]),
     nextItem.owner !== "" && nextItem.owner !== owner ? `@${nextItem.owner}` : "",
     nextItem.dueDate !== null && nextItem.dueDate !== dueDate ? nextItem.dueDate : "",
   ];
