@@ -7,8 +7,15 @@ import { boardSlice } from "./board/boardSlice";
 import { captureSlice } from "./capture/captureSlice";
 import { historySlice } from "./history/historySlice";
 import { settingsSlice } from "./settings/settingsSlice";
+import { sourceSlice } from "./source/sourceSlice";
 
-const rootReducer = combineSlices(boardSlice, captureSlice, historySlice, settingsSlice);
+const rootReducer = combineSlices(
+  boardSlice,
+  captureSlice,
+  historySlice,
+  settingsSlice,
+  sourceSlice,
+);
 
 export function createAppStore(services: Services) {
   return configureStore({

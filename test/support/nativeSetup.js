@@ -9,4 +9,7 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// The app renders no screen until its fonts are loaded.
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
+
 require("react-native-reanimated").setUpTests();

@@ -1,0 +1,79 @@
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { useState } from "react";
+import { Modal } from "react-native";
+
+import { Button, ConfirmDialog, MenuSheet, Sheet, Text, useToast } from "..";
+import { renderWithProviders } from "../../../../test/support/renderWithProviders";
+
+function MenuThenDialog() {
+  const [openSheet, setOpenSheet] = useState("menu");
+  const close = () => setOpenSheet(null);
+  const actions = [{ label: "Remove", icon: "delete", onPress: () => setOpenSheet("dialog") }];
+  return (
+    <>
+      {openSheet === "menu" && <MenuSheet title="Actions" actions={actions} onClose={close} />}
+      {openSheet === "dialog" && (
+        <ConfirmDialog
+          title="Remove it?"
+          message=""
+          confirmLabel="Yes"
+          onConfirm={close}
+          onCancel={close}
+        />
+      )}
+    </>
+  );
+}
+
+function SheetWithToast() {
+  const showToast = useToast();
+  return (
+    <Sheet title="Export" onClose={jest.fn()}>
+      <Button label="Copy" onPress={() => showToast({ message: "Copied" })} />
+    </Sheet>
+  );
+}
+
+function renderSheet(props) {
+  renderWithProviders(
+    <Sheet title="Sheet" {...props}>
+      <Text>Content</Text>
+    </Sheet>,
+  );
+}
+
+it("keeps the same native modal when a menu action opens a dialog", () => {
+  renderWithProviders(<MenuThenDialog />);
+  const modal = screen.UNSAFE_getByType(Modal).instance;
+
+  fireEvent.press(screen.getByRole("button", { name: "Remove" }));
+
+  expect(screen.getByText("Remove it?")).toBeOnTheScreen();
+  expect(screen.UNSAFE_getByType(Modal).instance).toBe(modal);
+});
+
+it("draws a toast inside the modal while a sheet is open", () => {
+  renderWithProviders(<SheetWithToast />);
+
+  fireEvent.press(screen.getByRole("button", { name: "Copy" }));
+
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText("Copied")).toBeOnTheScreen();
+});
+
+it("closes on the system back action", () => {
+  const onClose = jest.fn();
+  renderSheet({ onClose });
+
+  fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it("ignores the system back action when it is not dismissible", () => {
+  const onClose = jest.fn();
+  renderSheet({ onClose, isDismissible: false });
+
+  fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+
+  expect(onClose).not.toHaveBeenCalled();
+});
