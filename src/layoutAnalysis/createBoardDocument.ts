@@ -1,3 +1,4 @@
+import { ORDER_STEP } from "../board/ordering";
 import type { BoardDocument, Column, Item } from "../types";
 import { applyLengthLimits } from "./applyLengthLimits";
 import type { BoardDraft } from "./boardDraft";
@@ -16,18 +17,18 @@ export function createBoardDocument(
 ): BoardDocument {
   const { layout, title, columnNames, items: draftItems } = applyLengthLimits(draft);
   const boardId = createId();
-  const columns = columnNames.map((name, order): Column => ({
+  const columns = columnNames.map((name, index): Column => ({
     id: createId(),
     boardId,
     name: name ?? defaultColumnName,
-    order,
+    order: index * ORDER_STEP,
   }));
-  const items = draftItems.map(({ columnIndex, ...fields }, order): Item => ({
+  const items = draftItems.map(({ columnIndex, ...fields }, index): Item => ({
     ...fields,
     id: createId(),
     boardId,
     columnId: columnIndex === null ? null : columns[columnIndex].id,
-    order,
+    order: index * ORDER_STEP,
     reminderId: null,
   }));
   return {

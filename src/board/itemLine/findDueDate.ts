@@ -24,7 +24,7 @@ const ENGLISH_CUE = "\\b(?:due(?: date| by| on| before)?|deadline|by|before|unti
 const CHINESE_CUE = "(?:截止|截至|到期)(?:日期|时间|日|到|至|于)?|期限|最晚|最迟";
 /** Group 1 is a cue word. "on" and a weekday belong to the date but do not mark it as a deadline. */
 const DATE_PREFIX = new RegExp(
-  `(?:(${ENGLISH_CUE}|${CHINESE_CUE}) ?:? ?|\\bon |(?:^| )[在于])?(?:\\b${WEEKDAY}\\.?,? )?$`,
+  `(?:(${ENGLISH_CUE}|${CHINESE_CUE}) ?:? ?|\\bon |(?<=^|[ 请需须要])[在于])?(?:\\b${WEEKDAY}\\.?,? )?$`,
   "i",
 );
 /** 前 also starts nouns and verbs, such as 前端 and 前往. */
@@ -35,6 +35,7 @@ const CUE_SUFFIX =
 const ATTACHED_BEFORE = /([\d/_#$¥€£=@]|\w[-.]|\d[~:]|\bv|\b(version|ver\.?) )$/i;
 /** The date would be the head of a number, word, path, file name, time or range. */
 const ATTACHED_AFTER = /^([\w/%"]|[-.]\w|[~:]\d)/;
+const CHINESE_RANGE_END = /^[-~至到]\d{1,2}[日号]/;
 const PARTITIVE = /^( of\b| ?的)/;
 const WORD = /^ ?[A-Za-z\u3400-\u9fff]/;
 /** Words that follow a date and are never counted by a fraction. */
@@ -64,12 +65,8 @@ function findWrittenDates(foldedLine: string): WrittenDate[] {
 function isPartOfLongerTerm({ text, textBefore, textAfter }: WrittenDate): boolean {
   // "Q1/2" and "A4/5" are codes, but the recognizer also drops the space in "report3/4".
   const followsCodeLetter = /\b[A-Z]$/.test(textBefore);
-  const endsWithDaySuffix = /[日号曰]$/.test(text);
-  return (
-    followsCodeLetter ||
-    ATTACHED_BEFORE.test(textBefore) ||
-    (!endsWithDaySuffix && ATTACHED_AFTER.test(textAfter))
-  );
+  const attachedAfter = /[日号曰]$/.test(text) ? CHINESE_RANGE_END : ATTACHED_AFTER;
+  return followsCodeLetter || ATTACHED_BEFORE.test(textBefore) || attachedAfter.test(textAfter);
 }
 
 function isQuantity(date: WrittenDate, hasCue: boolean): boolean {

@@ -9,13 +9,13 @@ export interface LeadingMark {
 const BULLET_PATTERNS = [
   /^[•·∙⋅・･‧●○◦◯■▪▫◆◇►▶▸‣⁃➢➤→★☆]\ufe0f?/,
   // These characters also start words, numbers and flags, so they count only before a space.
-  /^(->|=>|--|[-*+>.。一])(?= |$)/,
+  /^(->|=>|--|[-*+.。一]|>(?! \d))(?= |$)/,
   // The recognizer drops the space after a mark. "-v", "-5" and ".NET" stay text.
   /^--?(?=[[@\u3400-\u9fff])|^-(?=[A-Za-z]{2})/,
   /^[.。](?=[\u3400-\u9fff]|[A-Z][a-z])/,
   /^\*(?=[[A-Za-z\u3400-\u9fff][^*]*$)/,
   // List numbers. "1.5x" is a decimal number.
-  /^(\d{1,2}(\.(?!\d)|[)、](?!\d+[、个]))|\(\d{1,2}\)|[①-⑳])(?=.)/,
+  /^(\d{1,2}(\.(?!\d)|\)|、(?!\d{1,2}[、月个]))|\(\d{1,2}\)|[①-⑳])(?=.)/,
 ];
 
 const CHECKED_BOX_PATTERNS = [
@@ -36,9 +36,13 @@ const EMPTY_BOX_PATTERNS = [
   // The recognizer reads an empty box as 口, which also starts words such as 口头.
   /^口(?= |$|[A-Z][a-z])/,
   // One bracket was not recognized.
-  /^\[(?=[^\]]*$)/,
+  /^\[(?! ?[xX×√][ \u3400-\u9fff])(?=[^\]]*$)/,
   /^\]/,
 ];
+
+/** Each is optional. A tick may follow an empty box when it was drawn beside the box. */
+const MARK_SEQUENCE = [BULLET_PATTERNS, EMPTY_BOX_PATTERNS, CHECKED_BOX_PATTERNS];
+const MARK_SEPARATOR = /^[-:•·](?= )/;
 
 /** Returns the length of the first match and of a space after it, or 0 when nothing matches. */
 function measurePrefix(text: string, patterns: RegExp[]): number {
@@ -55,9 +59,15 @@ function measurePrefix(text: string, patterns: RegExp[]): number {
 /** Finds a bullet or list number, a checkbox, or both. `line` must have normalized spaces. */
 export function findLeadingMark(line: string): LeadingMark | null {
   const foldedLine = foldToAscii(line);
-  const bulletLength = measurePrefix(foldedLine, BULLET_PATTERNS);
-  const remainder = foldedLine.slice(bulletLength);
-  const checkedBoxLength = measurePrefix(remainder, CHECKED_BOX_PATTERNS);
-  const length = bulletLength + (checkedBoxLength || measurePrefix(remainder, EMPTY_BOX_PATTERNS));
-  return length === 0 ? null : { length, checked: checkedBoxLength > 0 };
+  let length = 0;
+  let checked = false;
+  for (const patterns of MARK_SEQUENCE) {
+    const markLength = measurePrefix(foldedLine.slice(length), patterns);
+    length += markLength;
+    checked ||= patterns === CHECKED_BOX_PATTERNS && markLength > 0;
+  }
+  if (length === 0) {
+    return null;
+  }
+  return { length: length + measurePrefix(foldedLine.slice(length), [MARK_SEPARATOR]), checked };
 }

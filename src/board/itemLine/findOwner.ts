@@ -9,7 +9,7 @@ export interface OwnerMatch extends TextSpan {
 const HAN = "\\u3400-\\u9fff";
 /** Latin, Greek, Cyrillic, kana and Hangul letters, and combining accents. */
 const LETTER = "A-Za-zÀ-ÖØ-öø-\\u052f\\u1e00-\\u1eff\\u3041-\\u30fa\\u30fc\\uac00-\\ud7a3";
-const ALPHABETIC_NAME = `[${LETTER}][${LETTER}\\d_]*(?:[-.'][${LETTER}][${LETTER}\\d_]*)*`;
+const ALPHABETIC_NAME = `[${LETTER}][${LETTER}\\d_]*(?:[-.'’][${LETTER}][${LETTER}\\d_]*)*`;
 const CHINESE_NAME = `[${HAN}]+(?:·[${HAN}]+)*`;
 const MENTION = new RegExp(`@(${ALPHABETIC_NAME}|${CHINESE_NAME})`, "g");
 
@@ -34,7 +34,7 @@ function isAddress(name: string, textBefore: string, textAfter: string): boolean
 function isOwnerName(name: string): boolean {
   // Chinese has no spaces, so the end of a name inside a longer run is unknown.
   const includesSentence = LONG_CHINESE_RUN.test(name) && !CHINESE_TEAM_SUFFIX.test(name);
-  const isPossessive = name.endsWith("'s");
+  const isPossessive = /['’]s$/.test(name);
   return (
     name.length <= MAX_LENGTHS.owner && !includesSentence && !isPossessive && !TIME_WORD.test(name)
   );

@@ -26,7 +26,6 @@ export function foldToAscii(line: string): string {
     )
     .replace(/[\u2010-\u2015\u2212]/g, "-")
     .replace(/[\u2044\u2215]/g, "/")
-    .replace(/[‘’]/g, "'")
     .replace(/[【〔〖]/g, "[")
     .replace(/[】〕〗]/g, "]");
 }
