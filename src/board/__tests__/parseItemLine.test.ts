@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import lineCases from "../../../test/fixtures/lineCases.json";
 import { parseItemLine } from "../parseItemLine";
