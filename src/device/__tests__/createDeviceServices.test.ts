@@ -8,7 +8,6 @@ jest.mock("../../../assets/models/detector.onnx", () => 1);
 jest.mock("../../../assets/models/recognizer.onnx", () => 2);
 jest.mock("@shopify/react-native-skia", () => ({ Skia: {} }));
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
-jest.mock("react-native-worklets", () => ({ createWorkletRuntime: jest.fn() }));
 jest.mock("onnxruntime-react-native", () => {
   throw new Error("the native binding of ONNX Runtime is missing");
 });
@@ -30,7 +29,9 @@ it("leaves opening the database to the start-up screen, which can show an error"
 });
 
 it("starts no image thread at launch", () => {
+  const createWorkletRuntime = jest.spyOn(worklets, "createWorkletRuntime");
+
   createDeviceServices();
 
-  expect(worklets.createWorkletRuntime).not.toHaveBeenCalled();
+  expect(createWorkletRuntime).not.toHaveBeenCalled();
 });
