@@ -1,34 +1,30 @@
-import { buildDocument } from "../../../test/support/exportDocuments";
+import { buildDocument } from "../../../test/support/buildRecords";
 import { exportBoard } from "../exportBoard";
 
-const CHECKLIST = buildDocument({
-  title: "Plan",
+const CHECKLIST = buildDocument("Plan", {
   items: [
     { text: "Buy 纸张", owner: "Lin", dueDate: "2025-03-04" },
     { text: "Book the room", checked: true },
   ],
 });
 
-const KANBAN = buildDocument({
-  title: "Plan",
-  layout: "kanban",
-  columns: ["To do", "Doing", "Done"],
+const KANBAN = buildDocument("Plan", {
+  columnNames: ["To do", "Doing", "Done"],
   items: [
-    { text: "Book the room", columnId: "column-0" },
-    { text: "Send agenda", columnId: "column-0" },
-    { text: "Order lunch", columnId: "column-2", checked: true },
+    { text: "Book the room", columnId: "To do" },
+    { text: "Send agenda", columnId: "To do" },
+    { text: "Order lunch", columnId: "Done", checked: true },
   ],
 });
 
-const NOTES = buildDocument({
-  title: "Plan",
+const NOTES = buildDocument("Plan", {
   layout: "notes",
   items: [{ text: "Sales grew." }, { text: "Review pricing.", owner: "Lin" }],
 });
 
 /** Returns the export of a one-item board, without the title. */
 function exportItem(item, format = "markdown", layout = "checklist") {
-  const text = exportBoard(buildDocument({ layout, items: [item] }), format);
+  const text = exportBoard(buildDocument("Plan", { layout, items: [item] }), format);
   return text.slice(text.indexOf("\n")).trim();
 }
 

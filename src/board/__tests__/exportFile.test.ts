@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 
-import { buildDocument } from "../../../test/support/exportDocuments";
+import { buildDocument } from "../../../test/support/buildRecords";
 import { createExportFile, getExportFileName } from "../exportFile";
 
 describe("getExportFileName", () => {
@@ -38,6 +38,6 @@ describe("createExportFile", () => {
     ["markdown", { fileName: "Plan.md", mimeType: "text/markdown", text: "# Plan\n" }],
     ["text", { fileName: "Plan.txt", mimeType: "text/plain", text: "Plan\n" }],
   ])("describes a %s file", (format, expected) => {
-    expect(createExportFile(buildDocument({ title: "Plan" }), format)).toEqual(expected);
+    expect(createExportFile(buildDocument("Plan"), format)).toEqual(expected);
   });
 });

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import MarkdownIt from "markdown-it";
 
-import { buildDocument } from "../../../test/support/exportDocuments";
+import { buildDocument } from "../../../test/support/buildRecords";
 import { exportBoard } from "../exportBoard";
 
 const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 1000 };
@@ -80,7 +80,7 @@ const toTask = (item) => ["ul/li/p", `[${item.checked ? "x" : " "}] ${getExpecte
 
 it("reads a checklist back to the same title and items", () => {
   const property = fc.property(nonBlankText, items, (title, items) => {
-    const markdown = exportBoard(buildDocument({ title, items }), "markdown");
+    const markdown = exportBoard(buildDocument("Plan", { title, items }), "markdown");
 
     expect(parseBlocks(markdown)).toEqual([toHeading("h1", title), ...items.map(toTask)]);
   });
@@ -90,7 +90,7 @@ it("reads a checklist back to the same title and items", () => {
 
 it("reads notes back to the same paragraphs", () => {
   const property = fc.property(items, (items) => {
-    const document = buildDocument({ title: "Plan", layout: "notes", items });
+    const document = buildDocument("Plan", { layout: "notes", items });
 
     expect(parseBlocks(exportBoard(document, "markdown"))).toEqual([
       ["h1", "Plan"],
@@ -102,14 +102,16 @@ it("reads notes back to the same paragraphs", () => {
 });
 
 it("reads a kanban board back to the same columns and items", () => {
-  const columns = fc.array(fc.record({ name: nonBlankText, items }), { maxLength: 3 });
+  const columns = fc.uniqueArray(fc.record({ name: nonBlankText, items }), {
+    maxLength: 3,
+    selector: (column) => column.name,
+  });
   const property = fc.property(columns, (columns) => {
-    const document = buildDocument({
-      title: "Plan",
+    const document = buildDocument("Plan", {
       layout: "kanban",
-      columns: columns.map((column) => column.name),
-      items: columns.flatMap((column, index) =>
-        column.items.map((item) => ({ ...item, columnId: `column-${index}` })),
+      columnNames: columns.map((column) => column.name),
+      items: columns.flatMap((column) =>
+        column.items.map((item) => ({ ...item, columnId: column.name })),
       ),
     });
 
