@@ -15,9 +15,19 @@ interface BadgeProps extends Omit<ViewProps, "children"> {
   icon?: IconName;
   /** Shown in place of an icon, such as an avatar. */
   leading?: ReactNode;
+  /** Wraps a long label instead of truncating it. */
+  isMultiline?: boolean;
 }
 
-export function Badge({ label, tone = "neutral", icon, leading, style, ...viewProps }: BadgeProps) {
+export function Badge({
+  label,
+  tone = "neutral",
+  icon,
+  leading,
+  isMultiline = false,
+  style,
+  ...viewProps
+}: BadgeProps) {
   const colors = useColors();
   const { background, foreground } = TONES[tone];
 
@@ -25,7 +35,12 @@ export function Badge({ label, tone = "neutral", icon, leading, style, ...viewPr
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]} {...viewProps}>
       {leading}
       {icon && <Icon name={icon} size={16} color={foreground} />}
-      <Text variant="captionMedium" color={foreground} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="captionMedium"
+        color={foreground}
+        numberOfLines={isMultiline ? undefined : 1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
