@@ -77,9 +77,13 @@ export function createBrowserImageStore(): ImageStore {
       paths.forEach(revokeObjectUrl);
     },
     async listImages() {
+      const request = await runTransaction("readonly", (store) => store.getAllKeys());
+      return request.result as string[];
+    },
+    async getByteCount() {
       const request = await runTransaction("readonly", (store) => store.getAll());
       const records = request.result as ImageRecord[];
-      return records.map(({ path, blob }) => ({ path, byteCount: blob.size }));
+      return records.reduce((total, { blob }) => total + blob.size, 0);
     },
     // The browser's picker, camera and share stand-ins leave no files behind.
     async clearCaches() {},

@@ -41,7 +41,12 @@ export const imageStore: ImageStore = {
   async listImages() {
     const directory = getImageDirectory();
     const entries = directory.exists ? directory.list() : [];
-    return entries.map((entry) => ({ path: entry.name, byteCount: entry.size ?? 0 }));
+    return entries.map((entry) => entry.name);
+  },
+
+  async getByteCount() {
+    const directory = getImageDirectory();
+    return directory.exists ? (directory.size ?? 0) : 0;
   },
 
   async clearCaches() {

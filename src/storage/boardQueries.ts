@@ -16,21 +16,22 @@ const ITEM_DISPLAY_ORDER = "ORDER BY columns.sort_order, items.sort_order, items
 /**
  * Parameters: normalized search text, limit, offset. `instr` has no wildcards and finds the empty
  * string in every title. Both halves of `page` read only indexes, in order, and stop at the limit;
- * counts and the matching item are computed for the rows of the page alone.
+ * counts and the matching item are computed for the rows of the page alone. SQLite may ignore the
+ * ORDER BY of a subquery that has no LIMIT.
  */
 const SELECT_SUMMARIES = `
   WITH page AS (
     SELECT * FROM (
       SELECT id, 1 AS is_title_match FROM boards
       WHERE instr(search_text, ?1)
-      ORDER BY updated_at DESC, id DESC
+      ORDER BY updated_at DESC, id DESC LIMIT -1
     )
     UNION ALL
     SELECT * FROM (
       SELECT id, 0 FROM boards
       WHERE NOT instr(search_text, ?1)
         AND EXISTS (SELECT 1 FROM items WHERE board_id = boards.id AND instr(items.search_text, ?1))
-      ORDER BY updated_at DESC, id DESC
+      ORDER BY updated_at DESC, id DESC LIMIT -1
     )
     LIMIT ?2 OFFSET ?3
   )

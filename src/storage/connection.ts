@@ -1,14 +1,17 @@
+import { compactIfPending } from "./compaction";
 import { runTransaction, translateSqliteError } from "./database";
 import type { SqlDatabase } from "./database";
 import { migrateDatabase } from "./migrations";
 
 /**
  * `secure_delete` overwrites deleted rows, and a rollback journal, unlike a write-ahead log, keeps
- * no old pages after a commit. The 16 MB cache holds the search index of 5,000 boards.
+ * no old pages after a commit. Temporary data stays in memory, so that it leaves no file. The 16 MB
+ * cache holds the search index of 5,000 boards.
  */
 const CONNECTION_PRAGMAS = `
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -16384;
 `;
 
@@ -30,6 +33,7 @@ export function createConnection(openDatabase: () => Promise<SqlDatabase>): Conn
     try {
       await openedDatabase.execAsync(CONNECTION_PRAGMAS);
       await migrateDatabase(openedDatabase);
+      await compactIfPending(openedDatabase);
       return openedDatabase;
     } catch (error) {
       await openedDatabase.closeAsync().catch(() => undefined);

@@ -1,6 +1,7 @@
 import type { DataRepository } from "../types";
 import * as boardQueries from "./boardQueries";
 import * as captureQueries from "./captureQueries";
+import { eraseRows } from "./compaction";
 import { createConnection } from "./connection";
 import { selectNumber } from "./database";
 import type { SqlDatabase } from "./database";
@@ -19,11 +20,8 @@ const SELECT_CONTENT_BYTE_COUNT = `
 export function createSqliteRepository(openDatabase: () => Promise<SqlDatabase>): DataRepository {
   const { open, run, runInTransaction } = createConnection(openDatabase);
 
-  /** VACUUM returns the freed pages to the file system. It needs free space, so it may fail. */
-  async function deleteAndCompact(deleteRows: (database: SqlDatabase) => Promise<unknown>) {
-    await runInTransaction(deleteRows);
-    await run((database) => database.execAsync("VACUUM")).catch(() => undefined);
-  }
+  const erase = (deleteRows: (database: SqlDatabase) => Promise<unknown>) =>
+    run((database) => eraseRows(database, () => deleteRows(database)));
 
   return {
     open,
@@ -36,8 +34,7 @@ export function createSqliteRepository(openDatabase: () => Promise<SqlDatabase>)
       runInTransaction((database) => boardQueries.insertBoard(database, document)),
     updateBoard: (document, savedDocument) =>
       runInTransaction((database) => boardQueries.updateBoard(database, document, savedDocument)),
-    deleteBoard: (boardId) =>
-      runInTransaction((database) => boardQueries.deleteBoard(database, boardId)),
+    deleteBoard: (boardId) => erase((database) => boardQueries.deleteBoard(database, boardId)),
 
     listUnfinishedCaptures: () => run(captureQueries.selectUnfinishedCaptures),
     getCapture: (captureId) => run((database) => captureQueries.selectCapture(database, captureId)),
@@ -46,9 +43,7 @@ export function createSqliteRepository(openDatabase: () => Promise<SqlDatabase>)
     updateCapture: (capture, tokens) =>
       runInTransaction((database) => captureQueries.updateCapture(database, capture, tokens)),
     deleteCapture: (captureId) =>
-      runInTransaction((database) =>
-        database.runAsync("DELETE FROM captures WHERE id = ?", [captureId]),
-      ),
+      erase((database) => database.runAsync("DELETE FROM captures WHERE id = ?", [captureId])),
     failRunningCaptures: () =>
       runInTransaction((database) =>
         database.execAsync(
@@ -72,7 +67,7 @@ export function createSqliteRepository(openDatabase: () => Promise<SqlDatabase>)
       ),
     getContentByteCount: () => run((database) => selectNumber(database, SELECT_CONTENT_BYTE_COUNT)),
     deleteAllRows: () =>
-      deleteAndCompact((database) =>
+      erase((database) =>
         database.execAsync("DELETE FROM boards; DELETE FROM captures; DELETE FROM settings"),
       ),
   };

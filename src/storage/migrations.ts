@@ -75,6 +75,8 @@ const VERSION_1 = `
     name TEXT PRIMARY KEY NOT NULL,
     value TEXT NOT NULL
   ) WITHOUT ROWID;
+
+  CREATE TABLE pending_compaction (id INTEGER PRIMARY KEY);
 `;
 
 /** The script at index `n` upgrades schema version `n` to `n + 1`. Released scripts never change. */

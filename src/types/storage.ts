@@ -59,11 +59,6 @@ export interface DataRepository {
   deleteAllRows(): Promise<void>;
 }
 
-export interface StoredFile {
-  path: string;
-  byteCount: number;
-}
-
 /** Image files, addressed by a relative path such as `<id>.jpg`. */
 export interface ImageStore {
   /** Rejects with `StorageFullError` when the disk is full. */
@@ -73,7 +68,10 @@ export interface ImageStore {
   getImageUri(path: string): Promise<string | null>;
   /** Ignores paths that do not exist. */
   deleteImages(paths: string[]): Promise<void>;
-  listImages(): Promise<StoredFile[]>;
+  /** Resolves to the path of every stored file. */
+  listImages(): Promise<string[]>;
+  /** Resolves to the total size of the stored files. */
+  getByteCount(): Promise<number>;
   /** Deletes the copies that the camera, the picker and exports leave in the cache directory. */
   clearCaches(): Promise<void>;
 }

@@ -31,7 +31,10 @@ export function createMemoryImageStore(): MemoryImageStore {
       paths.forEach((path) => files.delete(path));
     },
     async listImages() {
-      return [...files].map(([path, bytes]) => ({ path, byteCount: bytes.byteLength }));
+      return [...files.keys()];
+    },
+    async getByteCount() {
+      return [...files.values()].reduce((total, bytes) => total + bytes.byteLength, 0);
     },
     async clearCaches() {
       cacheFiles.clear();

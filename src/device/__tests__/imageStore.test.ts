@@ -63,7 +63,7 @@ it("lists images but not the database", async () => {
   createFile(Paths.document, "SQLite/dryline.db", "rows");
   await imageStore.writeImage("a.jpg", BYTES);
 
-  expect(await imageStore.listImages()).toEqual([{ path: "a.jpg", byteCount: 4 }]);
+  expect(await imageStore.listImages()).toEqual(["a.jpg"]);
 });
 
 it("deletes the given images and ignores missing ones", async () => {
