@@ -17,7 +17,7 @@ const IGNORED_CHARACTERS = /[\s\p{P}]/gu;
 
 interface SourceLine {
   tokens: Token[];
-  features: Set<string>;
+  features: string[];
 }
 
 interface Candidate {
@@ -55,17 +55,23 @@ function getItemFeatures(item: Item, referenceDate: Date): Set<string> {
   });
 }
 
-function countSharedFeatures(lineFeatures: Set<string>, itemFeatures: Set<string>): number {
-  let sharedCount = 0;
-  for (const feature of lineFeatures) {
-    sharedCount += itemFeatures.has(feature) ? 1 : 0;
-  }
-  return sharedCount;
+function getSimilarity(lines: SourceLine[], itemFeatures: Set<string>): number {
+  const features = new Set(lines.flatMap((line) => line.features));
+  const sharedCount = [...features].filter((feature) => itemFeatures.has(feature)).length;
+  return sharedCount === 0 ? 0 : (2 * sharedCount) / (features.size + itemFeatures.size);
 }
 
-function getSimilarity(lines: SourceLine[], itemFeatures: Set<string>): number {
-  const features = new Set(lines.flatMap((line) => [...line.features]));
-  return (2 * countSharedFeatures(features, itemFeatures)) / (features.size + itemFeatures.size);
+/** Maps each key that `getKeys` returns to the indexes of its lines. */
+function indexLines(lines: SourceLine[], getKeys: (line: SourceLine) => string[]) {
+  const lineIndexesByKey = new Map<string, number[]>();
+  lines.forEach((line, lineIndex) => {
+    for (const key of getKeys(line)) {
+      const lineIndexes = lineIndexesByKey.get(key) ?? [];
+      lineIndexes.push(lineIndex);
+      lineIndexesByKey.set(key, lineIndexes);
+    }
+  });
+  return lineIndexesByKey;
 }
 
 function getBounds({ tokens }: SourceLine) {
@@ -90,6 +96,26 @@ function findLinesBelow(lines: SourceLine[]): Map<SourceLine, SourceLine | undef
 
 function findCandidates(items: Item[], lines: SourceLine[], referenceDate: Date): Candidate[] {
   const linesBelow = findLinesBelow(lines);
+  const lineIndexesByFeature = indexLines(lines, ({ features }) => features);
+  const lineIndexesByContent = indexLines(lines, ({ features }) => [features.join()]);
+
+  /** Returns the lines that equal the item, or else the lines that may be its first. */
+  function findFirstLines(itemFeatures: Set<string>): SourceLine[] {
+    const equalLineIndexes = lineIndexesByContent.get([...itemFeatures].join());
+    if (equalLineIndexes !== undefined) {
+      return equalLineIndexes.map((lineIndex) => lines[lineIndex]);
+    }
+    const sharedCounts = new Uint16Array(lines.length);
+    for (const feature of itemFeatures) {
+      for (const lineIndex of lineIndexesByFeature.get(feature) ?? []) {
+        sharedCounts[lineIndex] += 1;
+      }
+    }
+    return lines.filter(
+      ({ features }, lineIndex) =>
+        sharedCounts[lineIndex] > MIN_FIRST_LINE_COVERAGE * features.length,
+    );
+  }
 
   function extendCandidate(candidate: Candidate, itemFeatures: Set<string>): Candidate[] {
     const nextLine = linesBelow.get(candidate.lines[candidate.lines.length - 1]);
@@ -106,11 +132,7 @@ function findCandidates(items: Item[], lines: SourceLine[], referenceDate: Date)
 
   return items.flatMap((item) => {
     const itemFeatures = getItemFeatures(item, referenceDate);
-    return lines
-      .filter(
-        ({ features }) =>
-          countSharedFeatures(features, itemFeatures) > MIN_FIRST_LINE_COVERAGE * features.size,
-      )
+    return findFirstLines(itemFeatures)
       .flatMap((line) => {
         const similarity = getSimilarity([line], itemFeatures);
         return extendCandidate({ itemId: item.id, lines: [line], similarity }, itemFeatures);
@@ -136,7 +158,7 @@ export function matchSourceLinks(
 
   const lines = groupTokensByLine(getIncludedTokens(tokens)).map((lineTokens) => ({
     tokens: lineTokens,
-    features: getFeatures(parseItemLine(joinTokens(lineTokens), referenceDate)),
+    features: [...getFeatures(parseItemLine(joinTokens(lineTokens), referenceDate))],
   }));
   const candidates = findCandidates(staleItems, lines, referenceDate);
   candidates.sort((a, b) => b.similarity - a.similarity);
