@@ -1,8 +1,9 @@
 /** `?scenario=NAME` replaces services with fakes to reach a state. The parameter may repeat. */
-import { StorageFullError } from "../src/types";
+import { NewerDatabaseError, StorageFullError } from "../src/types";
 import type { RecognizedToken, Services } from "../src/types";
 import { createFakeReminderStore } from "../test/fakes/createFakeReminderStore";
 import { createFixedTokenRecognizer } from "../test/fakes/createFixedTokenRecognizer";
+import { buildCapture } from "../test/support/buildRecords";
 
 type Scenario = (services: Services) => Partial<Services>;
 
@@ -58,6 +59,19 @@ const SCENARIOS: Record<string, Scenario> = {
   }),
   "database-error": ({ repository }) => ({
     repository: { ...repository, open: () => Promise.reject(new Error("Simulated open failure")) },
+  }),
+  "database-newer": ({ repository }) => ({
+    repository: { ...repository, open: () => Promise.reject(new NewerDatabaseError("Simulated")) },
+  }),
+  "history-loading": ({ repository }) => ({
+    repository: { ...repository, listBoards: () => new Promise(() => undefined) },
+  }),
+  // An invalid date makes its History row throw while rendering.
+  "screen-error": ({ repository }) => ({
+    repository: {
+      ...repository,
+      listUnfinishedCaptures: async () => [buildCapture("capture", { createdAt: "invalid" })],
+    },
   }),
   "reminders-unavailable": () => ({ reminderStore: null }),
   "reminders-undetermined": () => ({
