@@ -40,8 +40,8 @@ export const imageStore: ImageStore = {
 
   async listImages() {
     const directory = getImageDirectory();
-    const entries = directory.exists ? directory.list() : [];
-    return entries.map((entry) => entry.name);
+    // `list` would create a native object and parse a URL for each file.
+    return directory.exists ? (directory.info().files ?? []) : [];
   },
 
   async getByteCount() {

@@ -1,5 +1,6 @@
 import { File } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
+import { Platform } from "react-native";
 
 import { findImageFormat } from "../imaging/imageFormats";
 import { assertPhotoSizeWithinLimit } from "../imaging/limits";
@@ -9,6 +10,19 @@ import { isDiskFull } from "./diskSpace";
 import { selectSaveFormat, transcodePhoto } from "./transcodePhoto";
 
 const PERMISSION_DENIED_CODE = "ERR_USER_REJECTED_PERMISSIONS";
+
+/** UIKit dismisses a sheet in about half a second. */
+const IOS_PICKER_DISMISSAL_MS = 600;
+
+/**
+ * On iOS the result arrives while the picker is still closing, and expo-image-picker has no event
+ * for the end. UIKit drops a modal presented in that time, such as the sheet for a failed import.
+ */
+async function waitForPickerDismissal(): Promise<void> {
+  if (Platform.OS === "ios") {
+    await new Promise((resolve) => setTimeout(resolve, IOS_PICKER_DISMISSAL_MS));
+  }
+}
 
 function isPermissionDenied(error: unknown): boolean {
   return error instanceof Error && "code" in error && error.code === PERMISSION_DENIED_CODE;
@@ -62,6 +76,8 @@ export const photoPicker: PhotoPicker = {
       const importError = toImportError(error);
       clearPhotoCaches();
       throw importError;
+    } finally {
+      await waitForPickerDismissal();
     }
   },
 

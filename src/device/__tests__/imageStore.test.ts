@@ -66,6 +66,18 @@ it("lists images but not the database", async () => {
   expect(await imageStore.listImages()).toEqual(["a.jpg"]);
 });
 
+it("counts no bytes before the first write", async () => {
+  expect(await imageStore.getByteCount()).toBe(0);
+});
+
+it("counts the bytes of images but not of the database", async () => {
+  createFile(Paths.document, "SQLite/dryline.db", "rows");
+  await imageStore.writeImage("a.jpg", BYTES);
+  await imageStore.writeImage("b.jpg", BYTES);
+
+  expect(await imageStore.getByteCount()).toBe(8);
+});
+
 it("deletes the given images and ignores missing ones", async () => {
   await imageStore.writeImage("a.jpg", BYTES);
   await imageStore.writeImage("b.jpg", BYTES);

@@ -1,6 +1,7 @@
 import { Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
+import { Platform } from "react-native";
 
 import {
   createFile,
@@ -44,44 +45,62 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 describe("pickPhoto", () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  function pickPhoto() {
+    void jest.runAllTimersAsync();
+    return photoPicker.pickPhoto();
+  }
+
+  it("waits for the picker to close on iOS only", async () => {
+    launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+    const onSettled = jest.fn();
+
+    void photoPicker.pickPhoto().then(onSettled);
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(onSettled).toHaveBeenCalledTimes(Platform.OS === "ios" ? 0 : 1);
+  });
+
   it("returns the picked file and its size", async () => {
     const photo = { uri: "file:///photo.heic", width: 3024, height: 4032 };
     launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [photo] });
 
-    expect(await photoPicker.pickPhoto()).toEqual({ status: "picked", photo });
+    expect(await pickPhoto()).toEqual({ status: "picked", photo });
   });
 
   it("reports Android's unknown dimensions as 0", async () => {
     const asset = { uri: "file:///photo.jpeg", width: -1, height: -1 };
     launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [asset] });
 
-    expect(await photoPicker.pickPhoto()).toMatchObject({ photo: { width: 0, height: 0 } });
+    expect(await pickPhoto()).toMatchObject({ photo: { width: 0, height: 0 } });
   });
 
   it("reports a cancellation", async () => {
     launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
-    expect(await photoPicker.pickPhoto()).toEqual({ status: "cancelled" });
+    expect(await pickPhoto()).toEqual({ status: "cancelled" });
   });
 
   it("reports a denial", async () => {
     const error = Object.assign(new Error("rejected"), { code: "ERR_USER_REJECTED_PERMISSIONS" });
     launchImageLibraryAsync.mockRejectedValue(error);
 
-    expect(await photoPicker.pickPhoto()).toEqual({ status: "denied" });
+    expect(await pickPhoto()).toEqual({ status: "denied" });
   });
 
   it("names a photo that the system cannot load as unreadable", async () => {
     launchImageLibraryAsync.mockRejectedValue(new Error("Failed to read picked image"));
 
-    await expect(photoPicker.pickPhoto()).rejects.toMatchObject({ reason: "unreadable" });
+    await expect(pickPhoto()).rejects.toMatchObject({ reason: "unreadable" });
   });
 
   it("names a full disk when the system cannot copy the photo", async () => {
     setAvailableDiskSpace(0);
     launchImageLibraryAsync.mockRejectedValue(new Error("Failed to write data to a file"));
 
-    await expect(photoPicker.pickPhoto()).rejects.toThrow(StorageFullError);
+    await expect(pickPhoto()).rejects.toThrow(StorageFullError);
   });
 });
 
