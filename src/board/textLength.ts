@@ -7,6 +7,11 @@ export function getExcessLength(text: string, maxLength: number): number {
   return Math.max(0, countCodePoints(text) - maxLength);
 }
 
+/** Makes a one-line value of typed text, which can contain pasted line breaks. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, " ").trim();
+}
+
 const BREAK_CHARACTER_PATTERN = /[\s，。；！？]/;
 
 /** Returns the length of the longest prefix that fits, ending at a word break if one is near. */

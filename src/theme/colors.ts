@@ -12,6 +12,8 @@ export const lightColors = {
   primary: "#1757C2",
   onPrimary: "#FFFFFF",
   primarySoft: "#E7EEFA",
+  /** The kanban column under a dragged card. */
+  dropTarget: "#D9E5FA",
   success: "#1B7A43",
   successSoft: "#E4F5EA",
   warning: "#A14E08",
@@ -49,6 +51,7 @@ export const darkColors: Colors = {
   primary: "#86B2FF",
   onPrimary: "#08172F",
   primarySoft: "#1C2F52",
+  dropTarget: "#213A66",
   success: "#6FD79B",
   successSoft: "#143325",
   warning: "#F8C365",

@@ -1,3 +1,4 @@
 export * from "./boardSelectors";
 export * from "./boardSlice";
+export * from "./editCommands";
 export * from "./persistence";
