@@ -3,6 +3,7 @@ import { createElement } from "react";
 
 import { App } from "../app/App";
 import { createPreviewServices } from "./createPreviewServices";
+import { preventScrollAfterLongPress } from "./preventScrollAfterLongPress";
 import { applyScenarios } from "./scenarios";
 
 const scenarioNames = new URLSearchParams(window.location.search).getAll("scenario");
@@ -11,4 +12,5 @@ const services = applyScenarios(createPreviewServices(), scenarioNames);
 // End-to-end tests seed data, inject faults and read results through this object.
 Object.assign(window, { services });
 
+preventScrollAfterLongPress();
 registerRootComponent(() => createElement(App, { services }));

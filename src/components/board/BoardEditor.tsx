@@ -1,3 +1,4 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -26,12 +27,13 @@ interface BoardEditorProps {
 
 /** Edits the board that is open in the store. */
 export function BoardEditor({ onBack, onReviewText }: BoardEditorProps) {
-  useBoardSource();
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const windowWidth = useWindowDimensions().width;
   const { isWide, isShort, gutter } = useWindowLayout();
   const { actions, sheet, selection } = useEditorState();
+  useBoardSource((count) => actions.showUndoToast(t("source.itemsCorrected", { count })));
   const layout = useAppSelector((state) => selectBoardDocument(state)?.board.layout);
   const captureId = useAppSelector((state) => selectBoardDocument(state)?.board.captureId);
 

@@ -24,10 +24,11 @@ export const autosaveMiddleware: AutosaveMiddleware = ({ dispatch, getState }) =
 
   return (next) => (action) => {
     const previousDocument = selectBoardDocument(getState());
+    const hadPendingSave = selectHasPendingSave(getState());
     const result = next(action);
     if (!selectHasPendingSave(getState())) {
       scheduleSave.cancel();
-    } else if (selectBoardDocument(getState()) !== previousDocument) {
+    } else if (!hadPendingSave || selectBoardDocument(getState()) !== previousDocument) {
       scheduleSave();
     }
     return result;

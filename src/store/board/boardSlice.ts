@@ -84,6 +84,10 @@ export const boardSlice = createSlice({
     saveDiscarded: (state) => {
       state.isSaveDiscarded = true;
     },
+    /** For a deletion that failed, after which the board's changes need saving again. */
+    saveResumed: (state) => {
+      state.isSaveDiscarded = false;
+    },
   },
 });
 
@@ -99,4 +103,5 @@ export const {
   saveSucceeded,
   saveFailed,
   saveDiscarded,
+  saveResumed,
 } = boardSlice.actions;

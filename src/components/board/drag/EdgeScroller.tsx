@@ -1,5 +1,6 @@
-import { scrollTo, useFrameCallback } from "react-native-reanimated";
-import type { SharedValue } from "react-native-reanimated";
+import type { FlashListRef } from "@shopify/flash-list";
+import Animated, { scrollTo, useFrameCallback } from "react-native-reanimated";
+import type { AnimatedRef, SharedValue } from "react-native-reanimated";
 
 import { useDragController } from "./dragContext";
 import type { Drag } from "./dropGeometry";
@@ -17,22 +18,24 @@ function getEdgeDepth(position: number, viewportStart: number, viewportEnd: numb
   return Math.min(1, Math.max(-1, (endDepth - startDepth) / EDGE_ZONE_SIZE));
 }
 
-interface EdgeScrollerProps {
+type Scrollable = FlashListRef<string> | Animated.ScrollView;
+
+interface EdgeScrollerProps<Target extends Scrollable> {
   axis: "x" | "y";
-  scrollRef: Parameters<typeof scrollTo>[0];
+  scrollRef: AnimatedRef<Target>;
   scrollOffset: SharedValue<number>;
   viewportStart: number;
   drag: Drag;
 }
 
 /** While mounted, scrolls `scrollRef` on the UI thread whenever the finger is near one of its edges. */
-export function EdgeScroller({
+export function EdgeScroller<Target extends Scrollable>({
   axis,
   scrollRef,
   scrollOffset,
   viewportStart,
   drag,
-}: EdgeScrollerProps) {
+}: EdgeScrollerProps<Target>) {
   const { translation } = useDragController();
   const startPosition = drag.startPoint[axis];
   const viewportEnd = axis === "x" ? drag.areaSize.width : drag.areaSize.height;
