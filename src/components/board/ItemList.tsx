@@ -91,7 +91,7 @@ export function ItemList({ columnId, variant, getOrigin, contentStyle }: ItemLis
           axis="y"
           scrollRef={listRef}
           scrollOffset={scrollOffset}
-          viewportStart={getOrigin().y}
+          viewportStart={drag.target.listTop}
           drag={drag}
         />
       )}

@@ -9,7 +9,7 @@ import { scheduleOnRN } from "react-native-worklets";
 import type { ItemPosition } from "../../../board/itemEdits";
 import type { Point, Size } from "../../../types";
 import { containsPoint, findListAt, getDropIndex, getItemFrames } from "./dropGeometry";
-import type { Drag, DropList, ItemFrame } from "./dropGeometry";
+import type { Drag, DropList, DropTarget, ItemFrame } from "./dropGeometry";
 
 export const LONG_PRESS_MS = 300;
 const TARGET_SAMPLE_INTERVAL_MS = 50;
@@ -43,11 +43,13 @@ export function createDragController({
     onChange(nextDrag);
   }
 
-  function findTarget({ itemId, startPoint }: Drag): ItemPosition {
+  function findTarget({ itemId, startPoint }: Drag): DropTarget {
     const { x, y } = translation.get();
     const list = findListAt([...lists], startPoint.x + x);
-    const visibleY = Math.min(Math.max(startPoint.y + y, list.getOrigin().y), areaSize.height);
-    return { columnId: list.columnId, index: getDropIndex(getItemFrames(list), itemId, visibleY) };
+    const listTop = list.getOrigin().y;
+    const visibleY = Math.min(Math.max(startPoint.y + y, listTop), areaSize.height);
+    const index = getDropIndex(getItemFrames(list), itemId, visibleY);
+    return { columnId: list.columnId, index, listTop };
   }
 
   function updateTarget() {
@@ -68,13 +70,8 @@ export function createDragController({
       if (index !== -1 && drag === null) {
         const { itemId, ...startFrame } = frames[index];
         const startPoint = point ?? { x: startFrame.x, y: startFrame.y + startFrame.height / 2 };
-        setDrag({
-          itemId,
-          startFrame,
-          startPoint,
-          areaSize,
-          target: { columnId: list.columnId, index },
-        });
+        const target = { columnId: list.columnId, index, listTop: list.getOrigin().y };
+        setDrag({ itemId, startFrame, startPoint, areaSize, target });
         sampleTimer = setInterval(updateTarget, TARGET_SAMPLE_INTERVAL_MS);
         impactAsync(ImpactFeedbackStyle.Medium).catch(() => undefined);
       }

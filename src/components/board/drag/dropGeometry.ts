@@ -17,12 +17,17 @@ export interface ItemFrame extends Frame {
   itemId: string;
 }
 
+export interface DropTarget extends ItemPosition {
+  /** The top of the target list's viewport. */
+  listTop: number;
+}
+
 export interface Drag {
   itemId: string;
   startFrame: Frame;
   startPoint: Point;
   areaSize: Size;
-  target: ItemPosition;
+  target: DropTarget;
 }
 
 /** Returns a frame for each item. The list estimates those of items that it has not rendered. */

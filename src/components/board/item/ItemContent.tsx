@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     columnGap: spacing.xs + 2,
-    marginTop: -spacing.md,
+    marginTop: -spacing.sm - 2,
   },
   cardFieldRow: { marginRight: -spacing.xxl - spacing.xs },
   ownerColumn: {
@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     marginLeft: spacing.md,
     paddingRight: spacing.sm,
   },
-  dueDateColumn: { flexDirection: "row", width: 156 },
+  dueDateColumn: { flexDirection: "row", width: 164 },
 });

@@ -5,7 +5,7 @@ import { isOverdue, parseDateOnly } from "../../../board/dueDate";
 import { useDateFormat } from "../../../i18n/useDateFormat";
 import { sizes } from "../../../theme";
 import type { Item } from "../../../types";
-import { Icon, IconButton, Touchable } from "../../ui";
+import { Icon, Touchable } from "../../ui";
 import { DueDateChip } from "../DueDateChip";
 import { useEditorActions } from "../editorContext";
 import { OwnerChip } from "../OwnerChip";
@@ -59,14 +59,14 @@ export function SourceButton({ itemId, isOpen }: { itemId: string; isOpen: boole
   const { openSource, closeSource } = useEditorActions();
 
   return (
-    <IconButton
-      icon="image-search"
-      iconSize={ICON_SIZE}
-      label={t("board.item.source")}
+    <Touchable
+      aria-label={t("board.item.source")}
       aria-expanded={isOpen}
-      variant={isOpen ? "plain" : "muted"}
       onPress={() => (isOpen ? closeSource() : openSource(itemId))}
-    />
+      style={styles.button}
+    >
+      <Icon name="image-search" size={ICON_SIZE} color={isOpen ? "primary" : "textMuted"} />
+    </Touchable>
   );
 }
 

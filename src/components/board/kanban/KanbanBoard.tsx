@@ -13,7 +13,7 @@ import { EdgeScroller } from "../drag/EdgeScroller";
 import { useEditorActions } from "../editorContext";
 import { KanbanColumn } from "./KanbanColumn";
 
-const COLUMN_WIDTH = 276;
+const COLUMN_WIDTH = 268;
 const COLUMN_GAP = spacing.md;
 /** The next column stays partly visible on a phone, which shows that the board scrolls. */
 const MIN_NEIGHBOR_WIDTH = 48;
