@@ -3,16 +3,17 @@
  * of each line, so a rectangle is fitted to each core and then expanded.
  */
 import type { Point, Size } from "../types";
-import { findComponents, type Component } from "./findComponents";
+import { findComponents, findRuns, type Component } from "./findComponents";
 import type { GrayMap } from "./inferenceModels";
-import { getImagePoint, getRegionOffset, type TextRegion } from "./textRegion";
+import { getQuantile } from "./statistics";
+import { getImagePoint, getRegionOffset, isLevel, type TextRegion } from "./textRegion";
 
 const PIXEL_THRESHOLD = 0.3 * 255;
 const MIN_MEAN_PROBABILITY = 0.5 * 255;
 const MIN_CORE_AREA_PX = 4;
 /** The ratio of the expansion to a core's area over its perimeter. */
-const UNCLIP_RATIO = 1.6;
-/** A shorter core has no reliable direction and is taken as level. */
+const UNCLIP_RATIO = 2.1;
+/** A shorter core has no reliable direction and takes that of the longer ones. */
 const MIN_DIRECTED_ELONGATION = 2.5;
 
 function getMeanProbability({ data, width }: GrayMap, core: Component): number {
@@ -66,13 +67,23 @@ function encloseCore(core: Component, scale: Point, frame: TextRegion): TextRegi
   };
 }
 
-function createRegion(core: Component, scale: Point): TextRegion {
-  const fitted = fitRectangle(core, scale);
-  const isDirected = fitted.width >= MIN_DIRECTED_ELONGATION * fitted.height;
-  const region = encloseCore(core, scale, isDirected ? fitted : { ...fitted, angle: 0 });
-  const { width, height } = region;
+function isDirected(rectangle: TextRegion): boolean {
+  return rectangle.width >= MIN_DIRECTED_ELONGATION * rectangle.height;
+}
+
+/** The median direction of the long cores that are nearer to level than to vertical. */
+function getTypicalAngle(rectangles: TextRegion[]): number {
+  const angles = rectangles
+    .filter(isDirected)
+    .filter(isLevel)
+    .map(({ angle }) => angle);
+  return getQuantile(angles, 0.5);
+}
+
+function expandCore(core: TextRegion): TextRegion {
+  const { width, height } = core;
   const expansion = (UNCLIP_RATIO * width * height) / (width + height);
-  return { ...region, width: width + expansion, height: height + expansion };
+  return { ...core, width: width + expansion, height: height + expansion };
 }
 
 /** Returns the text regions of `probabilityMap` in pixels of an image of `imageSize`. */
@@ -81,8 +92,13 @@ export function extractRegions(probabilityMap: GrayMap, imageSize: Size): TextRe
     x: imageSize.width / probabilityMap.width,
     y: imageSize.height / probabilityMap.height,
   };
-  return findComponents(probabilityMap, PIXEL_THRESHOLD)
+  const cores = findComponents(findRuns(probabilityMap, PIXEL_THRESHOLD))
     .filter((core) => core.area >= MIN_CORE_AREA_PX)
-    .filter((core) => getMeanProbability(probabilityMap, core) >= MIN_MEAN_PROBABILITY)
-    .map((core) => createRegion(core, scale));
+    .filter((core) => getMeanProbability(probabilityMap, core) >= MIN_MEAN_PROBABILITY);
+  const rectangles = cores.map((core) => fitRectangle(core, scale));
+  const typicalAngle = getTypicalAngle(rectangles);
+  return rectangles.map((rectangle, index) => {
+    const frame = isDirected(rectangle) ? rectangle : { ...rectangle, angle: typicalAngle };
+    return expandCore(encloseCore(cores[index], scale, frame));
+  });
 }

@@ -1,13 +1,6 @@
 /** Connected-component labelling on horizontal runs, which touches each pixel once. */
+import type { Bounds } from "./bounds";
 import type { GrayMap } from "./inferenceModels";
-
-/** `right` and `bottom` are exclusive. */
-export interface Bounds {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
 
 /** Adjacent pixels of row `y`. `right` is exclusive. */
 export interface Run {
@@ -21,7 +14,8 @@ export interface Component extends Bounds {
   area: number;
 }
 
-function findRuns({ data, width, height }: GrayMap, threshold: number): Run[] {
+/** Returns the runs of pixels whose value is above `threshold`, in row order. */
+export function findRuns({ data, width, height }: GrayMap, threshold: number): Run[] {
   const runs: Run[] = [];
   for (let y = 0; y < height; y++) {
     const rowStart = y * width;
@@ -71,9 +65,8 @@ function createComponent(runs: Run[]): Component {
   return { left, right, top: runs[0].y, bottom: runs[runs.length - 1].y + 1, runs, area };
 }
 
-/** Returns the 8-connected groups of pixels whose value is above `threshold`. */
-export function findComponents(map: GrayMap, threshold: number): Component[] {
-  const runs = findRuns(map, threshold);
+/** Groups `runs`, which are in row order, into 8-connected components. */
+export function findComponents(runs: Run[]): Component[] {
   const parents = linkRuns(runs);
   const runsByRoot = new Map<number, Run[]>();
   runs.forEach((run, index) => {

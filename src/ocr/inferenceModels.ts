@@ -2,6 +2,7 @@
 import type { InferenceSession, Tensor } from "onnxruntime-common";
 
 import type { Pixels, Size } from "../types";
+import { clampValue } from "./statistics";
 
 /** What differs between the device, the preview and Node. */
 export interface InferenceRuntime {
@@ -67,5 +68,19 @@ export async function loadInferenceModels(runtime: InferenceRuntime): Promise<In
         spaceProbabilities: outputs.spaceProbabilities.data as Float32Array,
       };
     },
+  };
+}
+
+const RECOGNIZER_HEIGHT_PX = 48;
+const CTC_STEP_PX = 8;
+const MIN_STEP_COUNT = 4;
+const MAX_STEP_COUNT = 500;
+
+/** The recognizer's input size for a line whose width is `aspectRatio` times its height. */
+export function getRecognizerInputSize(aspectRatio: number): Size {
+  const stepCount = Math.round((aspectRatio * RECOGNIZER_HEIGHT_PX) / CTC_STEP_PX);
+  return {
+    width: clampValue(stepCount, MIN_STEP_COUNT, MAX_STEP_COUNT) * CTC_STEP_PX,
+    height: RECOGNIZER_HEIGHT_PX,
   };
 }

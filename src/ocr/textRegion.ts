@@ -1,4 +1,8 @@
 import type { Point, Quadrilateral, Size } from "../types";
+import { getCenterX, getCenterY, getHeight, getWidth, uniteBounds, type Bounds } from "./bounds";
+
+/** Half the steepest slope at which two regions can still be parts of one line. */
+const MAX_SLOPE = 0.2;
 
 /** A rotated rectangle in image pixels. `width` runs along the text. */
 export interface TextRegion extends Size {
@@ -34,4 +38,56 @@ export function getRegionCorners(region: TextRegion): Quadrilateral {
     getImagePoint(region, { x: halfWidth, y: halfHeight }),
     getImagePoint(region, { x: -halfWidth, y: halfHeight }),
   ];
+}
+
+export function isLevel(region: TextRegion): boolean {
+  return Math.abs(region.angle) < Math.PI / 4;
+}
+
+function enclosePoints(points: readonly Point[]): Bounds {
+  return uniteBounds(points.map(({ x, y }) => ({ left: x, top: y, right: x, bottom: y })));
+}
+
+/** The axis-aligned bounds of `region` in the image. */
+export function getImageBounds(region: TextRegion): Bounds {
+  return enclosePoints(getRegionCorners(region));
+}
+
+/** The bounds of `region` as offsets from the center of `frame`, along and across its text. */
+export function getRelativeBounds(frame: TextRegion, region: TextRegion): Bounds {
+  return enclosePoints(getRegionCorners(region).map((corner) => getRegionOffset(frame, corner)));
+}
+
+/** The inverse of `getRelativeBounds`. */
+export function getRelativeRegion(frame: TextRegion, bounds: Bounds): TextRegion {
+  return {
+    center: getImagePoint(frame, { x: getCenterX(bounds), y: getCenterY(bounds) }),
+    angle: frame.angle,
+    width: getWidth(bounds),
+    height: getHeight(bounds),
+  };
+}
+
+/** The midpoint of the edge where the text of `region` starts. */
+export function getStartPoint(region: TextRegion): Point {
+  return getImagePoint(region, { x: -region.width / 2, y: 0 });
+}
+
+/** The midpoint of the edge where the text of `region` ends. */
+export function getEndPoint(region: TextRegion): Point {
+  return getImagePoint(region, { x: region.width / 2, y: 0 });
+}
+
+/** The gap from the end of `first` to the start of `second`, along and across the longer one. */
+export function getGap(first: TextRegion, second: TextRegion): Point {
+  const frame = first.width >= second.width ? first : second;
+  const end = getRegionOffset(frame, getEndPoint(first));
+  const start = getRegionOffset(frame, getStartPoint(second));
+  return { x: start.x - end.x, y: start.y - end.y };
+}
+
+/** A cheap test that rules out most pairs of regions before an exact one. */
+export function isVerticallyNear(first: TextRegion, second: TextRegion): boolean {
+  const reach = first.height + second.height + (first.width + second.width) * MAX_SLOPE;
+  return Math.abs(first.center.y - second.center.y) < reach;
 }

@@ -1,0 +1,73 @@
+/** Finds the glyphs of a strip's own line, without rules, underlines and the neighbouring lines. */
+import { getCenterY, getHeight, getWidth, uniteBounds, type Bounds } from "./bounds";
+import { findComponents, type Component, type Run } from "./findComponents";
+import { BAND_HEIGHT_PX, type LineStrip } from "./lineStrip";
+
+const MIN_AREA_PX = 6;
+/** No character has a longer horizontal stroke. */
+const MAX_STROKE_LENGTH_PX = 1.5 * BAND_HEIGHT_PX;
+const MAX_RULE_THICKNESS_PX = 0.2 * BAND_HEIGHT_PX;
+const MIN_VERTICAL_RULE_LENGTH_PX = 1.2 * BAND_HEIGHT_PX;
+/** Ink whose center is farther from the middle of the band belongs to another line. */
+const MAX_CENTER_OFFSET_PX = 0.45 * BAND_HEIGHT_PX;
+
+/** The ink between two blank columns: a character, a part of one, or several that touch. */
+export type Glyph = Component;
+
+function isRule(component: Component): boolean {
+  const width = getWidth(component);
+  const height = getHeight(component);
+  const isVertical =
+    height >= MIN_VERTICAL_RULE_LENGTH_PX &&
+    component.area <= height * MAX_RULE_THICKNESS_PX &&
+    width <= height / 3;
+  const isHorizontal = width > MAX_STROKE_LENGTH_PX && height <= 1.5 * MAX_RULE_THICKNESS_PX;
+  return isVertical || isHorizontal;
+}
+
+/** Beside the detected line, ink that leaves the strip is a drawing, a frame or a note's edge. */
+function belongsToLine(component: Component, { band, pixels }: LineStrip): boolean {
+  if (Math.abs(getCenterY(component) - getCenterY(band)) > MAX_CENTER_OFFSET_PX) return false;
+  const inset = BAND_HEIGHT_PX / 4;
+  if (component.right > band.left + inset && component.left < band.right - inset) return true;
+  const isCutAtSide =
+    (component.left === 0 && band.left > 0) ||
+    (component.right === pixels.width && band.right < pixels.width);
+  const isStroke = getHeight(component) >= BAND_HEIGHT_PX && getWidth(component) <= inset;
+  return !isCutAtSide && !isStroke && component.top > 0 && component.bottom < pixels.height;
+}
+
+function uniteComponents(first: Component, second: Component): Component {
+  const runs = [...first.runs, ...second.runs];
+  return { ...uniteBounds([first, second]), runs, area: first.area + second.area };
+}
+
+/** Returns the glyphs from left to right. */
+export function findGlyphs(strip: LineStrip, inkRuns: Run[]): Glyph[] {
+  const strokeRuns = inkRuns.filter((run) => run.right - run.left <= MAX_STROKE_LENGTH_PX);
+  const components = findComponents(strokeRuns)
+    .filter((component) => component.area >= MIN_AREA_PX && !isRule(component))
+    .filter((component) => belongsToLine(component, strip))
+    .sort((first, second) => first.left - second.left);
+  const glyphs: Glyph[] = [];
+  for (const component of components) {
+    const previous = glyphs[glyphs.length - 1];
+    if (previous && component.left < previous.right) {
+      glyphs[glyphs.length - 1] = uniteComponents(previous, component);
+    } else {
+      glyphs.push(component);
+    }
+  }
+  return glyphs;
+}
+
+/** The bounds of `glyphs`, without strokes that run on into the line above or below. */
+export function getInkBounds(glyphs: Glyph[], band: Bounds): Bounds {
+  const bounds = uniteBounds(glyphs);
+  const overshoot = Math.round(0.1 * BAND_HEIGHT_PX);
+  return {
+    ...bounds,
+    top: Math.max(bounds.top, band.top - overshoot),
+    bottom: Math.min(bounds.bottom, band.bottom + overshoot),
+  };
+}

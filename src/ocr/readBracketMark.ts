@@ -1,0 +1,46 @@
+/**
+ * Reads a typed "[ ]" or "[x]". The recognizer finds the opening bracket reliably but often drops
+ * the narrow characters after it, so the glyphs decide whether the mark is checked.
+ */
+import { getHeight, getWidth, uniteBounds } from "./bounds";
+import type { DecodedCharacter } from "./decodeSteps";
+import type { Mark } from "./detectMark";
+import type { Glyph } from "./findGlyphs";
+
+const OPENING_BRACKET = /^[[【［]/;
+/** What the recognizer makes of the whole mark. "[1]" and "[a]" are text. */
+const MARK_READING = /^[[【［](?:[xX×α√✓vV/]?[\]】］]?|[xX×]?[1lIJ|])$/;
+const CHECKED_READING = /[xX×√✓]/;
+
+function isClosingBracket(glyph: Glyph, opening: Glyph): boolean {
+  const height = getHeight(opening);
+  return Math.abs(getHeight(glyph) - height) <= 0.2 * height && getWidth(glyph) <= 0.55 * height;
+}
+
+/** Returns how many glyphs the mark has. Blur can fuse the x with either bracket or with both. */
+function countMarkGlyphs(glyphs: Glyph[]): number {
+  const [opening] = glyphs;
+  const height = getHeight(opening);
+  const closingIndex = glyphs
+    .slice(0, 4)
+    .findIndex(
+      (glyph, index) =>
+        index > 0 && glyph.right - opening.left <= 2 * height && isClosingBracket(glyph, opening),
+    );
+  if (getWidth(opening) > 0.85 * height) return 1;
+  return closingIndex > 0 ? closingIndex + 1 : Math.min(2, glyphs.length);
+}
+
+export function readBracketMark(characters: DecodedCharacter[], glyphs: Glyph[]): Mark | undefined {
+  if (!OPENING_BRACKET.test(characters[0].text)) return undefined;
+  const markGlyphs = glyphs.slice(0, countMarkGlyphs(glyphs));
+  const bounds = uniteBounds(markGlyphs);
+  const nextLeft = glyphs[markGlyphs.length]?.left ?? Infinity;
+  const reading = characters
+    .filter(({ x }) => x < (bounds.right + nextLeft) / 2)
+    .map(({ text }) => text)
+    .join("");
+  if (!MARK_READING.test(reading)) return undefined;
+  const isChecked = markGlyphs.length > 2 || CHECKED_READING.test(reading);
+  return { text: isChecked ? "[x]" : "[ ]", bounds, confidence: characters[0].probability };
+}
