@@ -23,16 +23,22 @@ function setLanguage(page, language) {
   }, language);
 }
 
+async function applyVariant(page, viewport, colorScheme, language) {
+  await page.emulateMedia({ colorScheme });
+  // react-native-web misses a scheme change that arrives in the same frame as another update.
+  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+  await page.setViewportSize(viewport);
+  await setLanguage(page, language);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+}
+
 async function saveScreenshots(page, stateName) {
   for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
     for (const colorScheme of COLOR_SCHEMES) {
       for (const language of LANGUAGES) {
         const variantName = `${viewportName}-${colorScheme}-${language}`;
         if (VARIANT_FILTER.test(variantName)) {
-          await page.setViewportSize(viewport);
-          await page.emulateMedia({ colorScheme });
-          await setLanguage(page, language);
-          await page.waitForTimeout(SETTLE_DELAY_MS);
+          await applyVariant(page, viewport, colorScheme, language);
           await page.screenshot({
             path: path.join(OUTPUT_DIRECTORY, variantName, `${stateName}.png`),
           });
@@ -44,8 +50,7 @@ async function saveScreenshots(page, stateName) {
 
 async function expectNoSeriousViolations(page, stateName) {
   for (const colorScheme of COLOR_SCHEMES) {
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await applyVariant(page, page.viewportSize(), colorScheme, "en-US");
     const { violations } = await new AxeBuilder({ page }).analyze();
     const descriptions = violations
       .filter(({ impact }) => impact === "serious" || impact === "critical")
@@ -65,7 +70,5 @@ export async function recordState(page, stateName) {
   } else {
     await expectNoSeriousViolations(page, stateName);
   }
-  await page.setViewportSize(initialViewport);
-  await page.emulateMedia({ colorScheme: "light" });
-  await setLanguage(page, "en-US");
+  await applyVariant(page, initialViewport, "light", "en-US");
 }
