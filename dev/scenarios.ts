@@ -42,6 +42,9 @@ const SCENARIOS: Record<string, Scenario> = {
   "low-confidence": () => ({
     textRecognizer: createFixedTokenRecognizer({ tokens: LOW_CONFIDENCE_TOKENS }),
   }),
+  "high-confidence": () => ({
+    textRecognizer: createFixedTokenRecognizer({ tokens: createTokens([[["Order", 0.98]]]) }),
+  }),
   "no-text": () => ({ textRecognizer: createFixedTokenRecognizer() }),
   "recognition-fails-once": () => ({
     textRecognizer: createFixedTokenRecognizer({ tokens: LOW_CONFIDENCE_TOKENS, failureCount: 1 }),

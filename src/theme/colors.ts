@@ -27,6 +27,7 @@ export const lightColors = {
   headerControl: "#376ECA",
   /** The dark panel behind a photo, in both themes. */
   stage: "#151B2B",
+  stageControl: "#2F384D",
   onStage: "#FFFFFF",
   toast: "#0F172A",
   onToast: "#FFFFFF",
@@ -64,6 +65,7 @@ export const darkColors: Colors = {
   onHeaderMuted: "#C3D3EF",
   headerControl: "#2E508C",
   stage: "#04070E",
+  stageControl: "#232D42",
   onStage: "#FFFFFF",
   toast: "#E2E8F0",
   onToast: "#0F172A",

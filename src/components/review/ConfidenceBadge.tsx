@@ -33,6 +33,7 @@ export function ConfidenceBadge({ confidence, text }: ConfidenceBadgeProps) {
       role="img"
       aria-label={text === undefined ? description : `${text}, ${description}`}
       label={text === undefined ? value : `${text} · ${value}`}
+      isMultiline={text !== undefined}
       {...APPEARANCES[level]}
     />
   );

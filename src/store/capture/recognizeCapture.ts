@@ -98,3 +98,12 @@ export function recognizeCapture(): AppThunk<Promise<void>> {
       }
     });
 }
+
+/** Like `recognizeCapture`, but leaves a failed capture for the user to retry. */
+export function recognizePendingCapture(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (selectCapture(getState())?.ocrStatus !== "failed") {
+      await dispatch(recognizeCapture());
+    }
+  };
+}

@@ -1,0 +1,122 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { getDefaultCorrection } from "../../pipeline/importPhoto";
+import { spacing } from "../../theme";
+import type { Capture } from "../../types";
+import { Stage } from "../capture/Stage";
+import { StageLayout } from "../capture/StageLayout";
+import { WriteFailureBanner } from "../capture/WriteFailureBanner";
+import { Banner, ConfirmDialog, Screen } from "../ui";
+import { CornerEditor } from "./CornerEditor";
+import { CORRECTION_PANEL_WIDTH, CorrectionFooter } from "./CorrectionFooter";
+import { CorrectionPanel } from "./CorrectionPanel";
+import { useCorrectionDraft } from "./useCorrectionDraft";
+import { useCorrectionPreview } from "./useCorrectionPreview";
+import { useCorrectionSave } from "./useCorrectionSave";
+
+interface CorrectionWorkspaceProps {
+  header: ReactNode;
+  capture: Capture;
+  photoPath: string;
+  photoUri: string;
+  hasBoard: boolean;
+  onSaved: () => void;
+}
+
+export function CorrectionWorkspace({
+  header,
+  capture,
+  photoPath,
+  photoUri,
+  hasBoard,
+  onSaved,
+}: CorrectionWorkspaceProps) {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const draft = useCorrectionDraft(capture);
+  const save = useCorrectionSave(capture, draft, onSaved);
+  const { cornerValidity } = draft;
+  // Under Review, the preview would compete with recognition for the image processor.
+  const { previewImage, isSurfaceLight } = useCorrectionPreview(
+    photoPath,
+    isFocused && cornerValidity === "valid" ? draft.correction : null,
+  );
+
+  async function resetCorrection() {
+    const isLight = (await isSurfaceLight()) ?? capture.removeShadows;
+    draft.update(getDefaultCorrection({ corners: capture.detectedCorners, isLight }));
+  }
+
+  const stage = (
+    <>
+      <Stage>
+        {(stageSize) => (
+          <CornerEditor
+            photoUri={photoUri}
+            photoSize={capture}
+            stageSize={stageSize}
+            draft={draft}
+          />
+        )}
+      </Stage>
+      <View style={styles.notices}>
+        {cornerValidity !== "valid" && (
+          <Banner
+            title={t(`correction.invalidCorners.${cornerValidity}.title`)}
+            message={t(`correction.invalidCorners.${cornerValidity}.message`)}
+          />
+        )}
+        {save.failure !== null && <WriteFailureBanner failure={save.failure} />}
+      </View>
+    </>
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <CorrectionFooter
+          hint={t(save.hasTokens ? "correction.recorrectHint" : "correction.hint")}
+          isContinueDisabled={cornerValidity !== "valid"}
+          isSaving={save.isSaving}
+          onReset={resetCorrection}
+          onContinue={save.requestSave}
+        />
+      }
+    >
+      <StageLayout
+        stage={stage}
+        panel={<CorrectionPanel draft={draft} previewImage={previewImage} />}
+        panelWidth={CORRECTION_PANEL_WIDTH}
+        stackedPanelStyle={styles.stackedPanel}
+      />
+      {save.isWarningOpen && (
+        <ConfirmDialog
+          isDestructive
+          title={t("correction.recorrectWarning.title")}
+          message={t(`correction.recorrectWarning.${hasBoard ? "boardMessage" : "message"}`)}
+          confirmLabel={t("correction.recorrectWarning.confirm")}
+          onConfirm={save.confirmSave}
+          onCancel={save.closeWarning}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stackedPanel: { maxHeight: "50%" },
+  // Floats over the stage, because resizing the stage would move a handle during its drag.
+  notices: {
+    position: "absolute",
+    bottom: spacing.md,
+    alignSelf: "center",
+    width: "90%",
+    maxWidth: 440,
+    gap: spacing.sm,
+    pointerEvents: "none",
+  },
+});

@@ -1,0 +1,84 @@
+import { useCallback, useEffect, useMemo, useState } from "react";
+import { Gesture } from "react-native-gesture-handler";
+import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { durationsMs } from "../../theme";
+import type { Point } from "../../types";
+import type { Rect } from "../capture/stageGeometry";
+import { clampZoom, getRevealingZoom, getUnzoomedPoint, scaleZoom } from "./zoomGeometry";
+import type { ZoomBounds } from "./zoomGeometry";
+
+const MAX_TAP_DISTANCE = 10;
+const TIMING = { duration: durationsMs.medium };
+
+/** Pinch and pan on the UI thread. `onTap` receives an unzoomed stage point and the scale. */
+export function useImageZoom(bounds: ZoomBounds, onTap: (point: Point, scale: number) => void) {
+  const zoom = useSharedValue({ scale: 1, x: 0, y: 0 });
+  /** The scale after the last gesture, which is all that React needs to know. */
+  const [settledScale, setSettledScale] = useState(1);
+  const { width, height } = bounds.stageSize;
+
+  useEffect(() => zoom.set(clampZoom(zoom.get(), bounds)), [zoom, bounds]);
+
+  const gesture = useMemo(() => {
+    const pinch = Gesture.Pinch()
+      .onChange(({ scaleChange, focalX, focalY }) => {
+        zoom.set(scaleZoom(zoom.get(), scaleChange, { x: focalX, y: focalY }, bounds));
+      })
+      .onEnd(() => scheduleOnRN(setSettledScale, zoom.get().scale));
+    const pan = Gesture.Pan()
+      .averageTouches(true)
+      .onChange(({ changeX, changeY }) => {
+        const { scale, x, y } = zoom.get();
+        zoom.set(clampZoom({ scale, x: x + changeX, y: y + changeY }, bounds));
+      });
+    const tap = Gesture.Tap()
+      .withTestId("image-tap")
+      .maxDistance(MAX_TAP_DISTANCE)
+      .onStart(({ x, y }) => {
+        scheduleOnRN(onTap, getUnzoomedPoint({ x, y }, zoom.get()), zoom.get().scale);
+      });
+    return Gesture.Race(Gesture.Simultaneous(pinch, pan), tap);
+  }, [zoom, bounds, onTap]);
+
+  const zoomStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = zoom.get();
+    // A view scales about its centre, and `Zoom` about its top left corner.
+    return {
+      transform: [
+        { translateX: x + ((scale - 1) * width) / 2 },
+        { translateY: y + ((scale - 1) * height) / 2 },
+        { scale },
+      ],
+    };
+  });
+
+  const revealRect = useCallback(
+    (rect: Rect) => {
+      const currentZoom = zoom.get();
+      const nextZoom = getRevealingZoom(currentZoom, rect, bounds);
+      if (nextZoom !== currentZoom) {
+        zoom.set(withTiming({ ...nextZoom }, TIMING));
+      }
+    },
+    [zoom, bounds],
+  );
+
+  /** Zooms about the centre of the stage, and keeps the unzoomed `focusRect` in view. */
+  function zoomBy(factor: number, focusRect: Rect | null) {
+    const focus = { x: width / 2, y: height / 2 };
+    const currentZoom = zoom.get();
+    const scaledZoom = scaleZoom(
+      currentZoom,
+      (factor * settledScale) / currentZoom.scale,
+      focus,
+      bounds,
+    );
+    const nextZoom = focusRect ? getRevealingZoom(scaledZoom, focusRect, bounds) : scaledZoom;
+    zoom.set(withTiming({ ...nextZoom }, TIMING));
+    setSettledScale(nextZoom.scale);
+  }
+
+  return { gesture, zoomStyle, settledScale, revealRect, zoomBy };
+}
