@@ -1,12 +1,39 @@
 import type { Size, Token } from "../types";
 import type { BoardDraft } from "./boardDraft";
-import { createLineDraft } from "./createLineDraft";
+import { createDraftItem } from "./createDraftItem";
+import { findTitle } from "./findTitle";
+import { groupIntoColumns } from "./groupIntoColumns";
+import { omitLines } from "./lineGeometry";
+import { suggestLayout } from "./suggestLayout";
+import { createTextLines, getBlockText, type TextLine } from "./textLine";
 
-/** `imageSize` is the size of the upright corrected image. Only its aspect ratio matters. */
+/** A colon only introduces what follows it on the whiteboard, so it is not part of the name. */
+function getName(lines: TextLine[]): string | null {
+  return lines.length > 0 ? getBlockText(lines).replace(/(?<=\S) ?[:：]$/, "") : null;
+}
+
+/**
+ * Rebuilds the board as it was drawn. Each included token ends up in the title, in a column name
+ * or in one item. `imageSize` is that of the upright corrected image; only its aspect ratio matters.
+ */
 export function analyzeLayout(
   tokens: readonly Token[],
-  _imageSize: Size,
+  imageSize: Size,
   referenceDate: Date,
 ): BoardDraft {
-  return createLineDraft(tokens, "checklist", referenceDate);
+  const lines = createTextLines(tokens, imageSize, referenceDate);
+  const titleLines = findTitle(lines);
+  const columns = groupIntoColumns(omitLines(lines, titleLines));
+  const layout = suggestLayout(columns);
+  return {
+    layout,
+    title: getName(titleLines),
+    columnNames: layout === "kanban" ? columns.map(({ heading }) => getName(heading)) : [],
+    items: columns.flatMap(({ blocks }, columnIndex) =>
+      blocks.map((block) => {
+        const tokenLines = block.map((line) => line.tokens);
+        return createDraftItem(tokenLines, { layout, columnIndex, referenceDate });
+      }),
+    ),
+  };
 }

@@ -1,0 +1,136 @@
+/** The title is a line that stands alone at the top and differs from the text under it. */
+import { MAX_LENGTHS } from "../types";
+import { findHeadings } from "./findHeadings";
+import { findTopRow } from "./findTopRow";
+import { groupIntoBlocks, type Block } from "./groupIntoBlocks";
+import { groupIntoStacks } from "./groupIntoStacks";
+import {
+  getFontSizeRatio,
+  getMedianFontSize,
+  getOverlap,
+  getPitch,
+  omitLines,
+} from "./lineGeometry";
+import { hasProsePunctuation } from "./prose";
+import { isStatusWord } from "./statusWords";
+import { getBlockText, holdsOnlyFields, type TextLine } from "./textLine";
+
+const MIN_FONT_SIZE_RATIO = 1.2;
+/** A line with an owner or with sentence punctuation must be this much larger than the body. */
+const MIN_EMPHATIC_FONT_SIZE_RATIO = 1.4;
+/** A title is this much larger than a remark beside it. */
+const MIN_FONT_SIZE_RATIO_IN_ROW = 1.35;
+const MIN_GAP_RATIO = 1.3;
+const MAX_PLAIN_TITLE_LENGTH = 40;
+/** A line that is indented by this range of font sizes may be an item whose mark was not read. */
+const MARK_WIDTH_RANGE = { min: 0.3, max: 2 };
+
+/** The lines of one title differ in font size by at most this factor. */
+const MAX_TITLE_FONT_SIZE_RATIO = 1.25;
+const MAX_TITLE_PITCH = 1.8;
+const MAX_TITLE_LINE_COUNT = 3;
+
+function isLargerThanBody(line: TextLine, body: TextLine[]): boolean {
+  const readsAsItem = line.hasOwner || line.hasMark || hasProsePunctuation(line);
+  const minRatio = readsAsItem ? MIN_EMPHATIC_FONT_SIZE_RATIO : MIN_FONT_SIZE_RATIO;
+  return line.fontSize >= minRatio * getMedianFontSize(body);
+}
+
+function endsWithColon(line: TextLine): boolean {
+  return /[:：]$/.test(line.text);
+}
+
+function isAboveHeadings(_line: TextLine, body: TextLine[]): boolean {
+  return findHeadings(body).length > 0;
+}
+
+function isAboveMarkedList(line: TextLine, body: TextLine[]): boolean {
+  const blocks = groupIntoBlocks(groupIntoStacks(body)).flat();
+  const indent = (line.left - body[0].left) / line.fontSize;
+  const mayHaveLostMark = indent > MARK_WIDTH_RANGE.min && indent < MARK_WIDTH_RANGE.max;
+  return blocks.length >= 2 && blocks.every(([first]) => first.hasMark) && !mayHaveLostMark;
+}
+
+function isSetApartFromBody(line: TextLine, body: TextLine[]): boolean {
+  const [stack] = groupIntoStacks(body);
+  const titlePitch = getPitch(line, stack[0]);
+  const pitches = stack.slice(1).map((lower, index) => getPitch(stack[index], lower));
+  return pitches.length >= 2 && pitches.every((pitch) => titlePitch >= MIN_GAP_RATIO * pitch);
+}
+
+function isAboveParagraph(line: TextLine, body: TextLine[]): boolean {
+  const [[firstBlock, secondBlock = []]] = groupIntoBlocks(groupIntoStacks([line, ...body]));
+  return firstBlock.length === 1 && secondBlock.length > 1 && secondBlock.some(hasProsePunctuation);
+}
+
+/** For a title in the same font size as the body. */
+const PLAIN_TITLE_RULES = [
+  endsWithColon,
+  isAboveHeadings,
+  isAboveMarkedList,
+  isSetApartFromBody,
+  isAboveParagraph,
+];
+
+function isPlainTitle(line: TextLine, body: TextLine[]): boolean {
+  const isLabel =
+    !line.hasMark &&
+    !line.hasFields &&
+    !hasProsePunctuation(line) &&
+    line.text.length <= MAX_PLAIN_TITLE_LENGTH;
+  return isLabel && PLAIN_TITLE_RULES.some((rule) => rule(line, body));
+}
+
+/** Returns the line that has the top of the board to itself, followed by a date beside it. */
+function findLoneTopLine(lines: TextLine[]): Block {
+  const row = findTopRow(lines).map(([line]) => line);
+  const [largest, ...others] = [...row].sort((a, b) => b.fontSize - a.fontSize);
+  const dates = others.filter(holdsOnlyFields);
+  const dominatesRow = omitLines(others, dates).every(
+    (line) => getFontSizeRatio(largest, line) >= MIN_FONT_SIZE_RATIO_IN_ROW,
+  );
+  if (dominatesRow) {
+    return largest ? [largest, ...dates] : [];
+  }
+  // A distant heading can appear level with the title. Its own row is then the longer one.
+  const hidesLongerRow = findHeadings(omitLines(lines, [largest])).length >= row.length;
+  return hidesLongerRow ? [largest] : [];
+}
+
+/** Returns the further lines of a title that starts with `line`. */
+function findContinuation(line: TextLine, body: TextLine[], maxLineCount: number): Block {
+  const [next] = maxLineCount > 0 ? findLoneTopLine(body) : [];
+  if (!next || next.hasMark) {
+    return [];
+  }
+  const rest = omitLines(body, [next]);
+  const isContinuation =
+    isLargerThanBody(next, rest) &&
+    getFontSizeRatio(line, next) <= MAX_TITLE_FONT_SIZE_RATIO &&
+    getPitch(line, next) <= MAX_TITLE_PITCH &&
+    getOverlap(line, next) > 0;
+  return isContinuation ? [next, ...findContinuation(next, rest, maxLineCount - 1)] : [];
+}
+
+/** "To do" is a column heading, not a title, when "Done" follows further down. */
+function startsSections(line: TextLine, body: TextLine[]): boolean {
+  return (
+    isStatusWord(line.text) &&
+    body.some((other) => !other.hasMark && isStatusWord(other.text)) &&
+    !isStatusWord(body[0].text) &&
+    findHeadings(body).length === 0
+  );
+}
+
+/** Returns the lines of the title, or none when the board has no title. */
+export function findTitle(lines: TextLine[]): Block {
+  const topLines = findLoneTopLine(lines);
+  const body = omitLines(lines, topLines);
+  const [line] = topLines;
+  if (!line || body.length === 0 || startsSections(line, body)) {
+    return [];
+  }
+  const titleLines = [...topLines, ...findContinuation(line, body, MAX_TITLE_LINE_COUNT - 1)];
+  const isTitle = isLargerThanBody(line, omitLines(body, titleLines)) || isPlainTitle(line, body);
+  return isTitle && getBlockText(titleLines).length <= MAX_LENGTHS.title ? titleLines : [];
+}

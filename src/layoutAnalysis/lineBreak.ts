@@ -1,0 +1,86 @@
+/** Describes the break between two lines of a stack, and what their text says about it. */
+import { isChineseCharacter } from "../board/tokenText";
+import type { Stack } from "./groupIntoStacks";
+import { getLineWidth, getMedianFontSize } from "./lineGeometry";
+import { endsMidPhrase, endsSentence, hasProsePunctuation, startsInLowerCase } from "./prose";
+import { holdsOnlyFields, type TextLine } from "./textLine";
+
+export interface LineBreak {
+  upper: TextLine;
+  lower: TextLine;
+  /** The distance between the lines, in the font size of the text around them. */
+  pitch: number;
+  /** The stack is too narrow for a paragraph, as a card or a label is. */
+  isNarrow: boolean;
+  /** The first word of `lower` would not have fitted on `upper`. */
+  isUpperFull: boolean;
+  /** What the text says about the break. Null when it allows both readings. */
+  textCue: "wrap" | "newItem" | null;
+}
+
+/** Allows for a hanging indent and for the space before the word, in font sizes. */
+const FULL_LINE_TOLERANCE = 2;
+/** In font sizes. */
+const MIN_PARAGRAPH_WIDTH = 9;
+/** Running text rarely has more lines than this without punctuation. */
+const MAX_LINES_PER_SENTENCE = 6;
+
+function getFirstWordWidth(line: TextLine): number {
+  const characterWidth = getLineWidth(line) / line.text.length;
+  const isChinese = isChineseCharacter(line.text[0]);
+  return isChinese ? line.fontSize : characterWidth * line.text.split(" ")[0].length;
+}
+
+function endsWithField({ text, itemText, hasFields }: TextLine): boolean {
+  const lastWord = itemText.slice(itemText.lastIndexOf(" ") + 1);
+  return hasFields && !text.endsWith(lastWord);
+}
+
+interface TextContext {
+  /** Items on this board start with a capital, so a lower-case word continues one. */
+  isCapitalized: boolean;
+  /** The upper line is a full line of running text. */
+  isInParagraph: boolean;
+}
+
+function getTextCue(upper: TextLine, lower: TextLine, context: TextContext): LineBreak["textCue"] {
+  if (lower.hasMark) {
+    return "newItem";
+  }
+  const isContinued =
+    holdsOnlyFields(lower) ||
+    endsMidPhrase(upper) ||
+    (context.isCapitalized && startsInLowerCase(lower)) ||
+    (context.isInParagraph && !endsSentence(upper));
+  if (isContinued) {
+    return "wrap";
+  }
+  return endsWithField(upper) && !context.isInParagraph ? "newItem" : null;
+}
+
+function getStackBreaks(stack: Stack, isCapitalized: boolean): LineBreak[] {
+  const stackWidth = stack.reduce((width, line) => Math.max(width, getLineWidth(line)), 0);
+  const isProse = stack.filter(hasProsePunctuation).length * MAX_LINES_PER_SENTENCE >= stack.length;
+  return stack.slice(1).map((lower, index) => {
+    const upper = stack[index];
+    const fontSize = getMedianFontSize(stack.slice(Math.max(0, index - 1), index + 4));
+    const freeWidth = stackWidth - getLineWidth(upper) - getFirstWordWidth(lower);
+    const isUpperFull = freeWidth < FULL_LINE_TOLERANCE * fontSize;
+    const isNarrow = stackWidth < MIN_PARAGRAPH_WIDTH * fontSize;
+    const isInParagraph = isProse && isUpperFull && !isNarrow;
+    return {
+      upper,
+      lower,
+      pitch: (lower.centerY - upper.centerY) / fontSize,
+      isNarrow,
+      isUpperFull,
+      textCue: getTextCue(upper, lower, { isCapitalized, isInParagraph }),
+    };
+  });
+}
+
+/** Returns, for each stack, the breaks between its consecutive lines. */
+export function getLineBreaks(stacks: Stack[]): LineBreak[][] {
+  const lowerCaseCount = stacks.filter((stack) => startsInLowerCase(stack[0])).length;
+  return stacks.map((stack) => getStackBreaks(stack, lowerCaseCount < stacks.length / 2));
+}

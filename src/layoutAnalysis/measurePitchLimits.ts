@@ -1,0 +1,56 @@
+/** The breaks that the text explains show how this board spaces wrapped lines and items. */
+import { getMedian } from "./getMedian";
+import type { LineBreak } from "./lineBreak";
+
+/** The pitches, in font sizes, below which a break is a wrap. */
+export interface PitchLimits {
+  /** For a break whose text reads as a wrap. */
+  withTextCue: number;
+  /** For a line that is indented under a bullet. */
+  withHangingIndent: number;
+  withoutCue: number;
+}
+
+/** Lines that are further apart never belong together. */
+export const MAX_WRAP_PITCH = 2.4;
+/** Divides wrapped lines from list rows when no text on the board reads as a wrap. */
+const DEFAULT_LIMIT = 1.38;
+/** The same for cards, where the wide gaps between them show that closer lines are wrapped. */
+const CARD_LIMIT = 1.8;
+const MIN_CARD_GAP_FRACTION = 0.2;
+
+/** Pitches that differ by this factor are different by design, not by an unsteady hand. */
+const DISTINCT_RATIO = 1.2;
+/** A smaller difference counts only together with other evidence. */
+const NOTICEABLE_RATIO = 1.08;
+/** A wrap that the text shows may be this much wider than the board's usual wrap. */
+const TEXT_CUE_RATIO = 1.35;
+
+function getMedianPitch(breaks: LineBreak[], textCue: LineBreak["textCue"]): number | null {
+  const pitches = breaks
+    .filter((lineBreak) => lineBreak.textCue === textCue && lineBreak.pitch <= MAX_WRAP_PITCH)
+    .map(({ pitch }) => pitch);
+  return pitches.length > 0 ? getMedian(pitches) : null;
+}
+
+function hasCardSpacing(breaks: LineBreak[]): boolean {
+  const cardGaps = breaks.filter(({ pitch, isNarrow }) => isNarrow && pitch > MAX_WRAP_PITCH);
+  return cardGaps.length >= MIN_CARD_GAP_FRACTION * breaks.length;
+}
+
+function getLimitWithoutCue(breaks: LineBreak[], wrapPitch: number | null, itemPitch: number) {
+  if (wrapPitch !== null && itemPitch > wrapPitch * NOTICEABLE_RATIO) {
+    return Math.min(wrapPitch * DISTINCT_RATIO, (wrapPitch + itemPitch) / 2);
+  }
+  return Math.min(hasCardSpacing(breaks) ? CARD_LIMIT : DEFAULT_LIMIT, itemPitch / DISTINCT_RATIO);
+}
+
+export function measurePitchLimits(breaks: LineBreak[]): PitchLimits {
+  const wrapPitch = getMedianPitch(breaks, "wrap");
+  const itemPitch = getMedianPitch(breaks, "newItem") ?? Infinity;
+  return {
+    withTextCue: (wrapPitch ?? 0) * TEXT_CUE_RATIO,
+    withHangingIndent: itemPitch / NOTICEABLE_RATIO,
+    withoutCue: getLimitWithoutCue(breaks, wrapPitch, itemPitch),
+  };
+}
