@@ -66,7 +66,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
                 {entry.content}
               </View>
             ))}
-            <ToastViewport />
+            <ToastViewport isOverSheet />
           </GestureHandlerRootView>
         </Modal>
       ) : (

@@ -65,7 +65,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 /** Draws the current toast. `SheetHost` mounts it in the topmost native window. */
-export function ToastViewport() {
+export function ToastViewport({ isOverSheet = false }: { isOverSheet?: boolean }) {
   const toast = useContext(CurrentToastContext);
   const showToast = useToast();
   const styles = useStyles();
@@ -75,11 +75,16 @@ export function ToastViewport() {
     return null;
   }
   const { message, tone = "info", action } = toast;
+  // A sheet's buttons can be at any height in the lower half of the window.
+  const position = isOverSheet
+    ? { top: insets.top + spacing.lg }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
 
   return (
     <KeyboardStickyView
+      enabled={!isOverSheet}
       offset={{ opened: BOTTOM_OFFSET - spacing.lg + insets.bottom }}
-      style={[styles.viewport, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.viewport, position]}
     >
       <Animated.View
         entering={FadeIn.duration(durationsMs.short)}
