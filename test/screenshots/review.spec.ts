@@ -5,6 +5,7 @@ import {
   getTokenField,
   openCorrection,
   openReview,
+  tapTokenBox,
 } from "../e2e/support/captureFlow";
 import { expect, test } from "../e2e/support/test";
 import { recordState } from "./recordState";
@@ -14,7 +15,7 @@ test("recognized tokens and Choose Layout", async ({ page }) => {
   await openReview(page, "checklist_04");
   await recordState(page, "review");
 
-  await getButton(page, "Next to check").tap();
+  await tapTokenBox(page, "warehouse");
   await expect(getTokenField(page)).toBeVisible();
   await recordState(page, "review-selected");
 
@@ -56,7 +57,7 @@ test("reopened after the image is deleted", async ({ page }) => {
   await chooseLayout(page, "Checklist");
   await page.evaluate(async () => {
     const { imageStore } = window.services;
-    await imageStore.deleteImages((await imageStore.listImages()).map((file) => file.path));
+    await imageStore.deleteImages(await imageStore.listImages());
   });
   await getButton(page, "Review text").tap();
   await expect(page.getByRole("heading", { name: "Image deleted" })).toBeVisible();

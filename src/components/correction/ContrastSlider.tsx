@@ -47,21 +47,22 @@ export function ContrastSlider({ contrast, hasScaleLabels, onChange }: ContrastS
           />
         </View>
         <Slider
-          aria-label={t("correction.contrast")}
           accessibilityLabel={t("correction.contrast")}
           aria-valuemin={-MAX_CONTRAST}
           aria-valuemax={MAX_CONTRAST}
           aria-valuenow={contrast}
-          minimumValue={-MAX_CONTRAST}
-          maximumValue={MAX_CONTRAST}
+          aria-valuetext={formatContrast(contrast)}
+          // The slider reads a value of 0 as its minimum, so its range is shifted to start there.
+          minimumValue={0}
+          maximumValue={2 * MAX_CONTRAST}
           step={CONTRAST_STEP}
-          value={contrast}
+          value={contrast + MAX_CONTRAST}
           tapToSeek
           minimumTrackTintColor="transparent"
           maximumTrackTintColor="transparent"
           thumbTintColor={colors.primary}
           thumbSize={THUMB_SIZE}
-          onValueChange={(value) => onChange(Math.round(value))}
+          onValueChange={(value) => onChange(Math.round(value) - MAX_CONTRAST)}
           style={styles.slider}
         />
       </View>

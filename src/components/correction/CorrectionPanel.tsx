@@ -40,8 +40,8 @@ export function CorrectionPanel({ draft, previewImage }: CorrectionPanelProps) {
         )}
         <ResultPreview
           image={previewImage}
-          isOutdated={draft.cornerValidity !== "valid"}
-          style={isDense ? styles.fill : styles.largePreview}
+          cornerValidity={draft.cornerValidity}
+          isDense={isDense}
         />
         <FramingButtons draft={draft} isStacked={isDense} />
       </View>
@@ -114,7 +114,6 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   row: { flexDirection: "row", gap: spacing.sm },
   result: { gap: spacing.sm },
-  largePreview: { height: 196, marginBottom: spacing.sm },
   buttonRow: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   stackedButtons: { gap: spacing.sm, maxWidth: "60%" },
   rotateButton: { flexGrow: 1, borderRadius: radii.control },

@@ -1,15 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { getDefaultCorrection } from "../../pipeline/importPhoto";
-import { spacing } from "../../theme";
 import type { Capture } from "../../types";
 import { Stage } from "../capture/Stage";
 import { StageLayout } from "../capture/StageLayout";
 import { WriteFailureBanner } from "../capture/WriteFailureBanner";
-import { Banner, ConfirmDialog, Screen } from "../ui";
+import { ConfirmDialog, Screen } from "../ui";
 import { CornerEditor } from "./CornerEditor";
 import { CORRECTION_PANEL_WIDTH, CorrectionFooter } from "./CorrectionFooter";
 import { CorrectionPanel } from "./CorrectionPanel";
@@ -51,27 +50,11 @@ export function CorrectionWorkspace({
   }
 
   const stage = (
-    <>
-      <Stage>
-        {(stageSize) => (
-          <CornerEditor
-            photoUri={photoUri}
-            photoSize={capture}
-            stageSize={stageSize}
-            draft={draft}
-          />
-        )}
-      </Stage>
-      <View style={styles.notices}>
-        {cornerValidity !== "valid" && (
-          <Banner
-            title={t(`correction.invalidCorners.${cornerValidity}.title`)}
-            message={t(`correction.invalidCorners.${cornerValidity}.message`)}
-          />
-        )}
-        {save.failure !== null && <WriteFailureBanner failure={save.failure} />}
-      </View>
-    </>
+    <Stage>
+      {(stageSize) => (
+        <CornerEditor photoUri={photoUri} photoSize={capture} stageSize={stageSize} draft={draft} />
+      )}
+    </Stage>
   );
 
   return (
@@ -87,6 +70,7 @@ export function CorrectionWorkspace({
         />
       }
     >
+      {save.failure !== null && <WriteFailureBanner failure={save.failure} isAboveContent />}
       <StageLayout
         stage={stage}
         panel={<CorrectionPanel draft={draft} previewImage={previewImage} />}
@@ -107,16 +91,4 @@ export function CorrectionWorkspace({
   );
 }
 
-const styles = StyleSheet.create({
-  stackedPanel: { maxHeight: "50%" },
-  // Floats over the stage, because resizing the stage would move a handle during its drag.
-  notices: {
-    position: "absolute",
-    bottom: spacing.md,
-    alignSelf: "center",
-    width: "90%",
-    maxWidth: 440,
-    gap: spacing.sm,
-    pointerEvents: "none",
-  },
-});
+const styles = StyleSheet.create({ stackedPanel: { maxHeight: "50%" } });

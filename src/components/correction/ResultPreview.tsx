@@ -1,26 +1,49 @@
 import { useTranslation } from "react-i18next";
 import { Image, StyleSheet, View } from "react-native";
-import type { StyleProp, ViewStyle } from "react-native";
 
-import { createStylesHook, radii } from "../../theme";
-import { Icon, Skeleton } from "../ui";
+import type { CornerValidity } from "../../imaging/quadrilateral";
+import { createStylesHook, radii, spacing } from "../../theme";
+import { Icon, Skeleton, Text, useAnnouncement } from "../ui";
 import type { PreviewImage } from "./useCorrectionPreview";
 
 interface ResultPreviewProps {
   image: PreviewImage;
-  /** The corners are invalid, so `image` shows an earlier state. */
-  isOutdated: boolean;
-  style: StyleProp<ViewStyle>;
+  cornerValidity: CornerValidity;
+  /** Fills the space beside the buttons on a phone. */
+  isDense: boolean;
 }
 
-export function ResultPreview({ image, isOutdated, style }: ResultPreviewProps) {
+/** The corrected image, or the reason why the corners give none. */
+export function ResultPreview({ image, cornerValidity, isDense }: ResultPreviewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const frameStyle = [styles.frame, isDense ? styles.denseFrame : styles.largeFrame];
+  const problem = cornerValidity === "valid" ? null : cornerValidity;
+  useAnnouncement(problem && t(`correction.invalidCorners.${problem}.title`));
 
+  if (problem !== null) {
+    return (
+      <View role="alert" style={[frameStyle, styles.problem]}>
+        <Icon name="error-outline" size={isDense ? 24 : 32} color="danger" />
+        <Text variant="label" color="danger" style={styles.text}>
+          {t(`correction.invalidCorners.${problem}.title`)}
+        </Text>
+        {!isDense && (
+          <Text variant="caption" color="textSecondary" style={styles.text}>
+            {t(`correction.invalidCorners.${problem}.message`)}
+          </Text>
+        )}
+      </View>
+    );
+  }
   return (
-    <View style={[styles.frame, style]}>
+    <View style={frameStyle}>
       {image.status === "loading" && <Skeleton style={StyleSheet.absoluteFill} />}
-      {image.status === "failed" && <Icon name="broken-image" size={32} />}
+      {image.status === "failed" && (
+        <Text variant="caption" color="textMuted" style={styles.text}>
+          {t("correction.previewFailed")}
+        </Text>
+      )}
       {image.status === "ready" && (
         <Image
           accessible
@@ -28,7 +51,7 @@ export function ResultPreview({ image, isOutdated, style }: ResultPreviewProps) 
           source={{ uri: image.uri }}
           resizeMode="contain"
           fadeDuration={0}
-          style={[StyleSheet.absoluteFill, isOutdated && styles.outdated]}
+          style={StyleSheet.absoluteFill}
         />
       )}
     </View>
@@ -39,11 +62,16 @@ const useStyles = createStylesHook((colors) => ({
   frame: {
     alignItems: "center",
     justifyContent: "center",
+    gap: spacing.xs,
+    padding: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.md,
     backgroundColor: colors.background,
     overflow: "hidden",
   },
-  outdated: { opacity: 0.25 },
+  denseFrame: { flex: 1 },
+  largeFrame: { minHeight: 196, marginBottom: spacing.sm },
+  problem: { borderColor: colors.dangerSoft, backgroundColor: colors.dangerSoft },
+  text: { textAlign: "center" },
 }));

@@ -1,12 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { useImageUri } from "../../hooks/useImageUri";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { createLineDraft } from "../../layoutAnalysis/createLineDraft";
 import { selectRecognitionFailure } from "../../store/capture/captureSlice";
 import { recognizeCapture } from "../../store/capture/recognizeCapture";
-import { spacing } from "../../theme";
 import type { Capture } from "../../types";
 import { WriteFailureBanner } from "../capture/WriteFailureBanner";
 import { Button, EmptyState } from "../ui";
@@ -99,13 +97,9 @@ export function RecognitionNotice({ capture, navigation }: RecognitionNoticeProp
   return (
     <>
       {creation.failure !== null && (
-        <View style={styles.banner}>
-          <WriteFailureBanner failure={creation.failure} />
-        </View>
+        <WriteFailureBanner failure={creation.failure} isAboveContent />
       )}
       {photo.status !== "loading" && renderNotice()}
     </>
   );
 }
-
-const styles = StyleSheet.create({ banner: { padding: spacing.lg } });

@@ -13,8 +13,8 @@ import {
   selectTokenSaveFailure,
 } from "../../store/capture/captureSlice";
 import { saveTokenEdits } from "../../store/capture/saveTokenEdits";
-import { spacing, useWindowLayout } from "../../theme";
-import { Banner, Button, ConfirmDialog } from "../ui";
+import { WriteFailureBanner } from "../capture/WriteFailureBanner";
+import { Button, ConfirmDialog } from "../ui";
 
 /** Saves edits after a pause, and at once when the app leaves the foreground. */
 function useTokenAutosave(): void {
@@ -33,7 +33,6 @@ function useTokenAutosave(): void {
 /** Saves token edits, shows a failed save, and asks before the user leaves with unsaved edits. */
 export function TokenSaveStatus() {
   const { t } = useTranslation();
-  const { gutter } = useWindowLayout();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const hasUnsavedTokens = useAppSelector(selectHasUnsavedTokens);
@@ -52,8 +51,9 @@ export function TokenSaveStatus() {
   return (
     <>
       {failure !== null && (
-        <Banner
-          title={t(`capture.writeFailures.${failure}.title`)}
+        <WriteFailureBanner
+          isAboveContent
+          failure={failure}
           message={t("review.editsKept")}
           action={
             <Button
@@ -62,7 +62,6 @@ export function TokenSaveStatus() {
               onPress={() => dispatch(saveTokenEdits())}
             />
           }
-          style={{ marginTop: spacing.sm, marginHorizontal: gutter }}
         />
       )}
       {blockedAction !== null && (
