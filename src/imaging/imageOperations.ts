@@ -8,9 +8,9 @@ import type { SkImage } from "@shopify/react-native-skia";
 import type { Correction, ImageHandle, ImageRegion } from "../types";
 import { correctImage } from "./skia/correctImage";
 import { decodeImage } from "./skia/decodeImage";
-import { detectSurface } from "./skia/detectSurface";
-import { getImageSize, readRegion, resizeImage } from "./skia/rendering";
+import { getImageSize, getWholeImageRegion, readRegion, resizeImage } from "./skia/rendering";
 import { FORMAT_JPEG, type SkiaApi } from "./skia/skiaTypes";
+import { DETECTION_SIDE_PX, findSurface } from "./surface/findSurface";
 
 const JPEG_QUALITY = 90;
 
@@ -39,7 +39,10 @@ export function createImageOperations(skia: SkiaApi) {
     },
     resizeImage: (handle: ImageHandle, maxSidePx: number) =>
       addImage(resizeImage(skia, getImage(handle), maxSidePx)),
-    detectSurface: (handle: ImageHandle) => detectSurface(skia, getImage(handle)),
+    detectSurface: (handle: ImageHandle) => {
+      const image = getImage(handle);
+      return findSurface(readRegion(skia, image, getWholeImageRegion(image, DETECTION_SIDE_PX)));
+    },
     correctImage: (handle: ImageHandle, correction: Correction) =>
       addImage(correctImage(skia, getImage(handle), correction)),
     readRegions: (handle: ImageHandle, regions: ImageRegion[]) =>

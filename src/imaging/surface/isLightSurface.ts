@@ -3,7 +3,7 @@
 import { blurImage, getPercentileLevel, type GrayImage } from "../grayImage";
 
 const CERTAINLY_LIGHT_LEVEL = 150;
-const CERTAINLY_DARK_LEVEL = 50;
+const CERTAINLY_DARK_LEVEL = 55;
 const NEIGHBORHOOD_RADIUS_PX = 4;
 
 /** Tells a whiteboard, even in dim light, from a blackboard: its ink is darker than its surface. */
