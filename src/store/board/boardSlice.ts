@@ -1,4 +1,4 @@
-import { createSlice, original } from "@reduxjs/toolkit";
+import { createSlice, freeze, original } from "@reduxjs/toolkit";
 import type { PayloadAction } from "@reduxjs/toolkit";
 
 import type { BoardEdit } from "../../board/applyEdit";
@@ -27,13 +27,16 @@ const initialState: BoardState = {
   isSaveDiscarded: false,
 };
 
-/** `update` receives plain objects: reading 1,000 items through Immer drafts is slow. */
+/**
+ * Keeps Immer from traversing the items of 100 undo steps: `update` reads plain objects instead of
+ * drafts, and its result is frozen shallowly, where Immer's own deep freeze stops.
+ */
 function updateHistory(
   draft: BoardState,
   update: (history: UndoHistory) => UndoHistory,
 ): BoardState {
   const state = original(draft) ?? draft;
-  const history = state.history && update(state.history);
+  const history = state.history && freeze(update(state.history));
   return history === state.history ? state : { ...state, history, isSaveDiscarded: false };
 }
 

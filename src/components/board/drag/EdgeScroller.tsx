@@ -1,6 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
+import { useCallback } from "react";
 import Animated, { scrollTo, useFrameCallback } from "react-native-reanimated";
-import type { AnimatedRef, SharedValue } from "react-native-reanimated";
+import type { AnimatedRef, FrameInfo, SharedValue } from "react-native-reanimated";
 
 import { useDragController } from "./dragContext";
 import type { Drag } from "./dropGeometry";
@@ -40,15 +41,21 @@ export function EdgeScroller<Target extends Scrollable>({
   const startPosition = drag.startPoint[axis];
   const viewportEnd = axis === "x" ? drag.areaSize.width : drag.areaSize.height;
 
-  useFrameCallback(({ timeSincePreviousFrame }) => {
-    const travel = translation.get();
-    const depth = getEdgeDepth(startPosition + travel[axis], viewportStart, viewportEnd);
-    if (depth !== 0 && Math.hypot(travel.x, travel.y) >= MIN_TRAVEL) {
-      const distance = depth * MAX_SPEED_PER_MS * (timeSincePreviousFrame ?? 0);
-      const offset = Math.max(0, scrollOffset.get() + distance);
-      scrollTo(scrollRef, axis === "x" ? offset : 0, axis === "y" ? offset : 0, false);
-    }
-  });
+  // A new callback would restart the frame timer at each render.
+  const scrollFrame = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      "worklet";
+      const travel = translation.get();
+      const depth = getEdgeDepth(startPosition + travel[axis], viewportStart, viewportEnd);
+      if (depth !== 0 && Math.hypot(travel.x, travel.y) >= MIN_TRAVEL) {
+        const distance = depth * MAX_SPEED_PER_MS * (timeSincePreviousFrame ?? 0);
+        const offset = Math.max(0, scrollOffset.get() + distance);
+        scrollTo(scrollRef, axis === "x" ? offset : 0, axis === "y" ? offset : 0, false);
+      }
+    },
+    [axis, scrollRef, scrollOffset, translation, startPosition, viewportStart, viewportEnd],
+  );
+  useFrameCallback(scrollFrame);
 
   return null;
 }

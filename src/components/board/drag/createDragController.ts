@@ -17,7 +17,7 @@ const TARGET_SAMPLE_INTERVAL_MS = 50;
 const HANDLE_ACTIVATION_DISTANCE = 4;
 
 interface DragControllerOptions {
-  /** The finger's position in the window when the drag started. */
+  /** The finger's position in the window when it touched down. */
   touchOrigin: SharedValue<Point>;
   /** The finger's movement since then. */
   translation: SharedValue<Point>;
@@ -89,9 +89,12 @@ export function createDragController({
   function createGesture(onStart: (point: Point) => void): PanGesture {
     return Gesture.Pan()
       .maxPointers(1)
-      .onStart((event) => {
+      .onBegin((event) => {
         "worklet";
         touchOrigin.set({ x: event.absoluteX, y: event.absoluteY });
+      })
+      .onStart((event) => {
+        "worklet";
         translation.set({ x: 0, y: 0 });
         scheduleOnRN(onStart, { x: event.x, y: event.y });
       })

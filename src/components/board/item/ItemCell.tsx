@@ -45,6 +45,8 @@ export const ItemCell = memo(function ItemCell({
       style={isCard && styles.cardGap}
     >
       <View
+        // A flattened view re-parents the handle when its opacity changes, which ends the gesture.
+        collapsable={false}
         style={[
           styles.frame,
           styles[variant],
