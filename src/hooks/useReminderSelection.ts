@@ -7,9 +7,9 @@ import type { ReminderList } from "../types";
 import { useAppSelector } from "./useStore";
 
 export interface ReminderSelection extends ReminderCandidates {
-  /** The picked list, or else the last one used, or else the first. */
-  list: ReminderList;
   selectedIds: string[];
+  /** Returns the picked list, or else the last one used, or else the first of `lists`. */
+  getList(lists: ReminderList[]): ReminderList;
   isItemSelected(itemId: string): boolean;
   selectList(listId: string): void;
   setItemsSelected(itemIds: string[], isSelected: boolean): void;
@@ -17,8 +17,8 @@ export interface ReminderSelection extends ReminderCandidates {
   freezeItems(): void;
 }
 
-/** Every item starts selected. `list` is defined only while `lists` is not empty. */
-export function useReminderSelection(lists: ReminderList[]): ReminderSelection {
+/** Every item starts selected. */
+export function useReminderSelection(): ReminderSelection {
   const { lastReminderListId } = useAppSelector(selectSettings);
   const [listId, setListId] = useState(lastReminderListId);
   const [deselectedIds, setDeselectedIds] = useState<ReadonlySet<string>>(new Set());
@@ -36,7 +36,7 @@ export function useReminderSelection(lists: ReminderList[]): ReminderSelection {
 
   return {
     ...candidates,
-    list: lists.find(({ id }) => id === listId) ?? lists[0],
+    getList: (lists) => lists.find(({ id }) => id === listId) ?? lists[0],
     selectedIds: candidates.newItems.map(({ id }) => id).filter(isItemSelected),
     isItemSelected,
     selectList: setListId,

@@ -2,12 +2,12 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Platform, View } from "react-native";
 
-import { createStylesHook, radii, spacing } from "../../theme";
-import { Divider, Icon, Text } from "../ui";
+import { createStylesHook, radii, spacing, useWindowLayout } from "../../theme";
+import { Icon, Text } from "../ui";
 
 /** Laying out a long export as one text takes seconds, so the list draws only the visible blocks. */
 const LINES_PER_BLOCK = 20;
-const PREVIEW_HEIGHT = 360;
+const PREVIEW_HEIGHT = 420;
 
 interface ExportPreviewProps {
   fileName: string;
@@ -24,11 +24,12 @@ function splitIntoBlocks(text: string): string[][] {
 export function ExportPreview({ fileName, text }: ExportPreviewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isCompact, isShort } = useWindowLayout();
   const blocks = useMemo(() => splitIntoBlocks(text), [text]);
 
   return (
     <View style={styles.frame}>
-      <View style={styles.fileRow}>
+      <View style={[styles.fileRow, isShort && styles.hidden]}>
         <Icon name="description" size={18} />
         <Text
           variant="small"
@@ -40,7 +41,6 @@ export function ExportPreview({ fileName, text }: ExportPreviewProps) {
           {fileName}
         </Text>
       </View>
-      <Divider />
       <FlatList
         role="region"
         aria-label={t("export.preview")}
@@ -51,7 +51,7 @@ export function ExportPreview({ fileName, text }: ExportPreviewProps) {
         windowSize={7}
         contentContainerStyle={styles.content}
         renderItem={({ item: lines }) => (
-          <Text variant="caption" style={styles.text}>
+          <Text variant={isCompact ? "small" : "caption"} style={styles.text}>
             {/* A blank last line needs a character to keep its height. */}
             {lines.join("\n") + (lines.at(-1) === "" ? " " : "")}
           </Text>
@@ -77,8 +77,11 @@ const useStyles = createStylesHook((colors) => ({
     gap: spacing.sm,
     paddingVertical: spacing.sm + 2,
     paddingHorizontal: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
   },
+  hidden: { display: "none" },
   fileName: { flex: 1 },
   content: { padding: spacing.lg },
-  text: { fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }), lineHeight: 24 },
+  text: { fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }), lineHeight: 22 },
 }));

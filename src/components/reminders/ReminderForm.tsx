@@ -49,15 +49,10 @@ export function ReminderForm({ lists, selection, isDisabled }: ReminderFormProps
       </Text>
       <ReminderListPicker
         lists={lists}
-        selectedId={selection.list.id}
+        selectedId={selection.getList(lists).id}
         isDisabled={isDisabled}
         onSelect={selection.selectList}
       />
-      {skippedItems.length > 0 && (
-        <Text variant="caption" color="textMuted" style={styles.skippedNote}>
-          {t("reminders.skipped", { count: skippedItems.length })}
-        </Text>
-      )}
       <View style={styles.countRow}>
         <Text variant="overline" color="textMuted" style={styles.count}>
           {t("reminders.selected", { selected: selectedIds.length, total: newItems.length })}
@@ -73,11 +68,18 @@ export function ReminderForm({ lists, selection, isDisabled }: ReminderFormProps
     </View>
   );
 
+  const skippedNote = (
+    <Text variant="caption" color="textMuted">
+      {t("reminders.skipped", { count: skippedItems.length })}
+    </Text>
+  );
+
   return (
     <FlatList
       data={[...newItems, ...skippedItems]}
       renderItem={renderItem}
       ListHeaderComponent={header}
+      ListFooterComponent={skippedItems.length > 0 ? skippedNote : null}
       initialNumToRender={16}
       windowSize={5}
     />
@@ -86,7 +88,6 @@ export function ReminderForm({ lists, selection, isDisabled }: ReminderFormProps
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm },
-  skippedNote: { marginTop: spacing.sm },
   countRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   count: { flex: 1 },
   selectAllButton: { maxWidth: "60%", paddingHorizontal: 0 },

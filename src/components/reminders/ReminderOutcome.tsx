@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import type { WriteOutcome } from "../../hooks/useReminderWriter";
 import { useAppSelector } from "../../hooks/useStore";
 import { selectItem, selectSaveError } from "../../store/board";
-import { spacing } from "../../theme";
+import { spacing, useWindowLayout } from "../../theme";
 import { Banner, Button, EmptyState, EmptyStateContent } from "../ui";
 import { StatusRow } from "./ReminderRows";
 
@@ -15,6 +15,7 @@ interface ReminderOutcomeProps {
 
 export function ReminderOutcome({ outcome, onClose }: ReminderOutcomeProps) {
   const { t } = useTranslation();
+  const { isShort } = useWindowLayout();
   const saveError = useAppSelector(selectSaveError);
   const { addedCount, failedItemIds, unsentItemIds, list } = outcome;
   const missingIds = [...failedItemIds, ...unsentItemIds];
@@ -44,6 +45,13 @@ export function ReminderOutcome({ outcome, onClose }: ReminderOutcomeProps) {
     );
   }
 
+  const summary = {
+    icon: "error-outline",
+    tone: "warning",
+    title,
+    message: t("reminders.notAdded", { count: missingIds.length, list: list.name }),
+  } as const;
+
   return (
     <FlatList
       tabIndex={0}
@@ -54,15 +62,15 @@ export function ReminderOutcome({ outcome, onClose }: ReminderOutcomeProps) {
         <MissingItemRow itemId={itemId} hasFailed={index < failedItemIds.length} />
       )}
       ListHeaderComponent={
-        <>
-          <EmptyStateContent
-            icon="error-outline"
-            tone="warning"
-            title={title}
-            message={t("reminders.notAdded", { count: missingIds.length, list: list.name })}
-          />
-          {saveBanner && <View style={styles.banner}>{saveBanner}</View>}
-        </>
+        <View style={styles.header}>
+          {isShort ? (
+            // The full-size summary would push the items out of view.
+            <Banner {...summary} />
+          ) : (
+            <EmptyStateContent {...summary} />
+          )}
+          {saveBanner}
+        </View>
       }
     />
   );
@@ -81,5 +89,5 @@ function MissingItemRow({ itemId, hasFailed }: { itemId: string; hasFailed: bool
 
 const styles = StyleSheet.create({
   doneButton: { minWidth: 160 },
-  banner: { marginBottom: spacing.lg },
+  header: { gap: spacing.sm, marginBottom: spacing.md },
 });

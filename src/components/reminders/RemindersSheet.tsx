@@ -13,7 +13,7 @@ export function RemindersSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { access, reloadAccess, requestAccess } = useReminderAccess();
   const { progress, outcome, startWriting, stopWriting } = useReminderWriter();
-  const selection = useReminderSelection(access.status === "ready" ? access.lists : []);
+  const selection = useReminderSelection();
   const isWriting = progress !== null;
 
   function renderState() {
@@ -34,7 +34,7 @@ export function RemindersSheet({ onClose }: { onClose: () => void }) {
       };
     }
 
-    const { newItems, skippedItems, selectedIds, list } = selection;
+    const { newItems, skippedItems, selectedIds } = selection;
     if (newItems.length === 0) {
       const count = skippedItems.length;
       const message = count > 0 ? t("reminders.skipped", { count }) : t("reminders.empty.message");
@@ -69,7 +69,7 @@ export function RemindersSheet({ onClose }: { onClose: () => void }) {
           progress={progress}
           onAction={() => {
             selection.freezeItems();
-            void startWriting(list, selectedIds);
+            void startWriting(selection.getList(access.lists), selectedIds);
           }}
           onStop={stopWriting}
           onClose={onClose}
