@@ -9,6 +9,9 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// Jest's transform, unlike Metro's, leaves this component's gesture callbacks as plain functions.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () => (props) => props.children);
+
 // The app renders no screen until its fonts are loaded.
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
 

@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { spacing, useWindowLayout } from "../../theme";
+import { spacing } from "../../theme";
 import type { BoardSummary } from "../../types";
 import { ProgressBar, Text } from "../ui";
+import { useIsRowNarrow } from "./useIsRowNarrow";
 
 export function hasProgress({ layout, itemCount }: BoardSummary): boolean {
   return layout !== "notes" && itemCount > 0;
@@ -12,20 +13,20 @@ export function hasProgress({ layout, itemCount }: BoardSummary): boolean {
 /** Hidden from screen readers, because the row's name includes the same figures. */
 export function BoardProgress({ board }: { board: BoardSummary }) {
   const { t } = useTranslation();
-  const { isCompact } = useWindowLayout();
+  const isNarrow = useIsRowNarrow();
   const { checkedCount, itemCount } = board;
   const label = t("history.progress", { checkedCount, itemCount });
 
   return (
-    <View aria-hidden style={isCompact ? styles.inline : styles.stacked}>
-      <Text variant={isCompact ? "small" : "caption"} color="textMuted" style={styles.label}>
+    <View aria-hidden style={isNarrow ? styles.inline : styles.stacked}>
+      <Text variant={isNarrow ? "small" : "caption"} color="textMuted" style={styles.label}>
         {label}
       </Text>
       <ProgressBar
         label={label}
         fraction={checkedCount / itemCount}
         color={checkedCount === itemCount ? "success" : "primary"}
-        style={isCompact && styles.inlineBar}
+        style={isNarrow && styles.inlineBar}
       />
     </View>
   );

@@ -13,6 +13,7 @@ import { MatchingItem, formatMatchingItem } from "./MatchingItem";
 import { rowStyles } from "./rowStyles";
 import { SwipeToDelete } from "./SwipeToDelete";
 import { Thumbnail } from "./Thumbnail";
+import { useIsRowNarrow } from "./useIsRowNarrow";
 
 const CHEVRON_SIZE = 28;
 
@@ -31,6 +32,7 @@ export const BoardRow = memo(function BoardRow({
 }: BoardRowProps) {
   const { t } = useTranslation();
   const { isCompact } = useWindowLayout();
+  const isNarrow = useIsRowNarrow();
   const { formatRecentDate } = useDateFormat();
   const { title, layout, itemCount, checkedCount, matchingItem } = board;
   const layoutName = t(`common.layouts.${layout}`);
@@ -68,9 +70,9 @@ export const BoardRow = memo(function BoardRow({
               </Text>
             </View>
             {matchingItem && <MatchingItem item={matchingItem} searchText={searchText} />}
-            {isCompact && progress}
+            {isNarrow && progress}
           </View>
-          {!isCompact && progress}
+          {!isNarrow && progress}
           {!isCompact && (
             <View style={styles.chevron}>
               <Icon name="chevron-right" size={CHEVRON_SIZE} />

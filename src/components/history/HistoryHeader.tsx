@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { AppLogo } from "../AppLogo";
 import { useWindowLayout } from "../../theme";
+import { AppLogo } from "../AppLogo";
 import { Button, Header, IconButton } from "../ui";
 
 interface HistoryHeaderProps {

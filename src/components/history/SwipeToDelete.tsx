@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -19,6 +19,7 @@ interface SwipeToDeleteProps {
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function completeSwipe() {
     swipeableRef.current?.close();
@@ -30,10 +31,13 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
       ref={swipeableRef}
       overshootFriction={4}
       renderRightActions={renderDeleteHint}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={completeSwipe}
+      onSwipeableWillClose={() => setIsSwiping(false)}
       containerStyle={styles.container}
     >
-      {children}
+      {/* Releasing a pointer over the row would otherwise also press it. */}
+      <View pointerEvents={isSwiping ? "none" : "auto"}>{children}</View>
     </ReanimatedSwipeable>
   );
 }

@@ -9,6 +9,7 @@ import { Badge, Button, Card, Text } from "../ui";
 import type { IconName, Tone } from "../ui";
 import { rowStyles } from "./rowStyles";
 import { Thumbnail } from "./Thumbnail";
+import { useIsRowNarrow } from "./useIsRowNarrow";
 
 const STATUS_BADGES: Record<OcrStatus, { tone: Tone; icon: IconName }> = {
   pending: { tone: "warning", icon: "crop" },
@@ -30,11 +31,12 @@ export const UnfinishedCaptureRow = memo(function UnfinishedCaptureRow({
 }: UnfinishedCaptureRowProps) {
   const { t } = useTranslation();
   const { isCompact } = useWindowLayout();
+  const isNarrow = useIsRowNarrow();
   const { formatRecentDate } = useDateFormat();
-  const buttonStyle = isCompact && styles.compactButton;
+  const buttonStyle = isNarrow && styles.narrowButton;
 
   const actions = (
-    <View style={[styles.actions, isCompact && styles.compactActions]}>
+    <View style={[styles.actions, isNarrow && styles.narrowActions]}>
       <Button
         label={t("history.unfinished.discard")}
         variant="muted"
@@ -66,15 +68,15 @@ export const UnfinishedCaptureRow = memo(function UnfinishedCaptureRow({
             </Text>
           </View>
         </View>
-        {!isCompact && actions}
+        {!isNarrow && actions}
       </View>
-      {isCompact && actions}
+      {isNarrow && actions}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, maxWidth: "40%" },
-  compactActions: { maxWidth: "100%", padding: spacing.md, paddingTop: 0 },
-  compactButton: { flexGrow: 1 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  narrowActions: { padding: spacing.md, paddingTop: 0 },
+  narrowButton: { flexGrow: 1 },
 });

@@ -1,6 +1,7 @@
 import { getImagePaths } from "../../storage/imagePaths";
 import { StorageFullError } from "../../types";
 import type { Services } from "../../types";
+import { saveResumed } from "../board";
 import type { AppThunk } from "../createAppStore";
 import { cancelPendingWrites } from "./cancelPendingWrites";
 import { boardDeleted, captureDiscarded } from "./historySlice";
@@ -31,8 +32,13 @@ export function deleteBoard(boardId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
     const { repository } = services;
     await dispatch(cancelPendingWrites());
-    const captureId = (await repository.getBoard(boardId))?.board.captureId ?? null;
-    await deleteWithImages(services, captureId, () => repository.deleteBoard(boardId));
+    try {
+      const captureId = (await repository.getBoard(boardId))?.board.captureId ?? null;
+      await deleteWithImages(services, captureId, () => repository.deleteBoard(boardId));
+    } catch (error) {
+      dispatch(saveResumed());
+      throw error;
+    }
     dispatch(boardDeleted(boardId));
   };
 }

@@ -52,8 +52,9 @@ export const historySlice = createSlice({
   initialState,
   reducers: {
     boardDeleted(state, { payload: boardId }: PayloadAction<string>) {
-      state.boards = state.boards.filter((board) => board.id !== boardId);
-      state.boardCount = Math.max(0, state.boardCount - 1);
+      const remainingBoards = state.boards.filter((board) => board.id !== boardId);
+      state.boardCount -= state.boards.length - remainingBoards.length;
+      state.boards = remainingBoards;
     },
     captureDiscarded(state, { payload: captureId }: PayloadAction<string>) {
       state.unfinishedCaptures = state.unfinishedCaptures.filter(({ id }) => id !== captureId);

@@ -41,6 +41,17 @@ it("cancels a pending save", async () => {
   expect(updateBoard).not.toHaveBeenCalled();
 });
 
+it("still saves a pending edit when the deletion fails", async () => {
+  jest.spyOn(services.repository, "deleteBoard").mockRejectedValue(new Error("I/O error"));
+  await store.dispatch(openBoard("board"));
+  store.dispatch(editBoard({ type: "typeTitle", title: "Edited" }));
+
+  await store.dispatch(deleteBoard("board")).catch(() => undefined);
+  await store.dispatch(flushSave());
+
+  expect((await services.repository.getBoard("board")).board.title).toBe("Edited");
+});
+
 it("keeps the images when the rows cannot be deleted", async () => {
   jest.spyOn(services.repository, "deleteBoard").mockRejectedValue(new Error("I/O error"));
 
