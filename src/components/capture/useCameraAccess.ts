@@ -1,5 +1,7 @@
 import { useCameraPermissions } from "expo-camera";
+import type { PermissionResponse } from "expo-camera";
 import { useState } from "react";
+import { Platform } from "react-native";
 
 import { useAppStateChange } from "../../hooks/useAppStateChange";
 import type { PermissionStatus } from "../../types";
@@ -12,6 +14,15 @@ interface CameraAccess {
   /** Call when the camera does not start. */
   reportFailure: () => void;
   clearFailure: () => void;
+}
+
+function getPermissionStatus(permission: PermissionResponse | null): CameraStatus {
+  if (permission === null) {
+    return "checking";
+  }
+  // After one refusal or an expired one-time grant, Android says denied but still shows its prompt.
+  const canPrompt = Platform.OS === "android" && !permission.granted && permission.canAskAgain;
+  return canPrompt ? "undetermined" : permission.status;
 }
 
 export function useCameraAccess(): CameraAccess {
@@ -28,7 +39,7 @@ export function useCameraAccess(): CameraAccess {
   });
 
   return {
-    status: hasFailed ? "unavailable" : (permission?.status ?? "checking"),
+    status: hasFailed ? "unavailable" : getPermissionStatus(permission),
     requestPermission: () => void requestPermission().catch(reportFailure),
     reportFailure,
     clearFailure: () => setHasFailed(false),

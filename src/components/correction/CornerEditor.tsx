@@ -70,6 +70,7 @@ export function CornerEditor({ photoUri, photoSize, stageSize, draft }: CornerEd
       ))}
       <Magnifier
         photoUri={photoUri}
+        photoSize={photoSize}
         imageRect={imageRect}
         stageSize={stageSize}
         liveCorners={liveCorners}

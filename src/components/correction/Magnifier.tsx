@@ -1,9 +1,10 @@
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 import type { SharedValue } from "react-native-reanimated";
 
 import { createStylesHook, overlayColors, radii } from "../../theme";
 import type { Quadrilateral, Size } from "../../types";
+import { FullResolutionImage } from "../capture/FullResolutionImage";
 import { getStagePoint } from "../capture/stageGeometry";
 import type { Rect } from "../capture/stageGeometry";
 import { getMagnifierCenter, MAGNIFIER_SIZE } from "./cornerGeometry";
@@ -14,6 +15,7 @@ const CROSSHAIR_LENGTH = 20;
 
 interface MagnifierProps {
   photoUri: string;
+  photoSize: Size;
   imageRect: Rect;
   stageSize: Size;
   liveCorners: SharedValue<Quadrilateral>;
@@ -24,6 +26,7 @@ interface MagnifierProps {
 /** Enlarges the dragged or selected corner. It stays mounted, so its image is already decoded. */
 export function Magnifier({
   photoUri,
+  photoSize,
   imageRect,
   stageSize,
   liveCorners,
@@ -52,8 +55,12 @@ export function Magnifier({
 
   return (
     <Animated.View testID="magnifier" aria-hidden style={[styles.lens, lensPosition]}>
-      <Animated.View style={[styles.photo, photoPosition]}>
-        <Image source={{ uri: photoUri }} style={{ width, height }} />
+      <Animated.View style={[styles.photo, { width, height }, photoPosition]}>
+        <FullResolutionImage
+          uri={photoUri}
+          pixelSize={photoSize}
+          rect={{ x: 0, y: 0, width, height }}
+        />
       </Animated.View>
       <View style={[styles.crosshair, styles.horizontal]} />
       <View style={[styles.crosshair, styles.vertical]} />

@@ -1,8 +1,8 @@
-import { Image, View } from "react-native";
+import { View } from "react-native";
 
 import { createStylesHook, radii } from "../../theme";
 import type { Box } from "../../types";
-import { getRectStyle } from "../capture/stageGeometry";
+import { FullResolutionImage } from "../capture/FullResolutionImage";
 import type { CorrectedImage } from "./useCorrectedImage";
 
 const CROP_HEIGHT = 48;
@@ -26,12 +26,7 @@ export function TokenCrop({ image, box }: { image: CorrectedImage; box: Box }) {
 
   return (
     <View testID="token-crop" aria-hidden style={[styles.crop, { width: cropWidth }]}>
-      <Image
-        source={{ uri: image.uri }}
-        resizeMethod="none"
-        fadeDuration={0}
-        style={getRectStyle({ x, y, width, height })}
-      />
+      <FullResolutionImage uri={image.uri} pixelSize={image.size} rect={{ x, y, width, height }} />
     </View>
   );
 }

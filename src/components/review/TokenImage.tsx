@@ -1,11 +1,12 @@
 import { useCallback, useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 
 import { overlayColors, radii, sizes } from "../../theme";
 import type { Point, Size } from "../../types";
+import { FullResolutionImage } from "../capture/FullResolutionImage";
 import { getFittedRect, getRectStyle, getStageRect } from "../capture/stageGeometry";
 import type { Rect } from "../capture/stageGeometry";
 import type { TokenOutline } from "./reviewRows";
@@ -66,8 +67,11 @@ export function TokenImage({ image, stageSize, tokens, selectedId, onSelect }: T
               aria-label={t("review.image")}
               style={[styles.frame, getRectStyle(imageRect)]}
             >
-              {/* Android would otherwise decode at the view's size, which blurs under the zoom. */}
-              <Image source={{ uri: image.uri }} resizeMethod="none" style={styles.image} />
+              <FullResolutionImage
+                uri={image.uri}
+                pixelSize={image.size}
+                rect={{ ...imageRect, x: 0, y: 0 }}
+              />
             </View>
             <TokenBoxes tokens={tokens} imageRect={imageRect} lineScale={lineScale} />
             {selectedRect && <SelectionRing rect={selectedRect} lineScale={lineScale} />}
@@ -94,6 +98,5 @@ function SelectionRing({ rect, lineScale }: { rect: Rect; lineScale: number }) {
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radii.sm, overflow: "hidden" },
-  image: { flex: 1 },
   ring: { borderColor: overlayColors.accent },
 });

@@ -11,16 +11,23 @@ export type BoxKind = ConfidenceLevel | "excluded";
 export function createBoxPaths(tokens: TokenOutline[], imageRect: Rect): Record<BoxKind, string> {
   const paths = { high: "", medium: "", low: "", excluded: "" };
   for (const token of tokens) {
-    const { x, y, width, height } = getStageRect(token.box, imageRect);
-    const [left, top, right, bottom] = [x, y, x + width, y + height].map(roundCoordinate);
-    const outline = `M${left} ${top}H${right}V${bottom}H${left}Z`;
+    const rect = getStageRect(token.box, imageRect);
     if (token.included) {
-      paths[getConfidenceLevel(token.confidence)] += outline;
+      paths[getConfidenceLevel(token.confidence)] += getOutlinePath(rect);
     } else {
-      paths.excluded += `${outline}M${left} ${bottom}L${right} ${top}`;
+      paths.excluded += getOutlinePath(rect) + getStrikePath(rect);
     }
   }
   return paths;
+}
+
+function getOutlinePath({ x, y, width, height }: Rect): string {
+  const [left, top, right, bottom] = [x, y, x + width, y + height].map(roundCoordinate);
+  return `M${left} ${top}H${right}V${bottom}H${left}Z`;
+}
+
+function getStrikePath({ x, y, width, height }: Rect): string {
+  return `M${roundCoordinate(x)} ${roundCoordinate(y + height / 2)}h${roundCoordinate(width)}`;
 }
 
 function roundCoordinate(value: number): number {
