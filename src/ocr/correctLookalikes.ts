@@ -1,21 +1,31 @@
-/** Resolves characters that look alike, such as O and 0, from the rest of their word. */
+/** Resolves characters that look alike, such as O and 0, from the rest of a doubtful word. */
 
-/** Applied in order. Each rule rewrites a form that English words and dates do not have. */
-const RULES: [RegExp, string][] = [
-  // A zero in a word that has no other digit: "0mar", "r0admap".
-  [/^(@?)0(?=[A-Za-z]{3,}\W*$)/, "$1O"],
-  [/^(@?[A-Za-z]+)0(?=[a-z]+\W*$)/, "$1o"],
-  // No English word starts with l and one of these consonants: "ldeas", "lnvite".
-  [/^(@?)l(?=[dfmnrstv][a-z]*\W*$)/, "$1I"],
-  // A capital I inside a lowercase word: "CaIl".
-  [/^(@?[A-Za-z][a-z]+)I(?=[a-z]{0,1}\W*$)/, "$1l"],
-];
+const MAX_DOUBTFUL_CONFIDENCE = 0.97;
+const DATE_WITH_LETTERS = /^(?=.*\d.*\d)[\dOolI]{1,4}([-/][\dOolI]{1,2}){1,2}$/;
 
-const DATE_WITH_LETTERS = /^[\dOolI]{1,4}([-/][\dOolI]{1,2}){1,2}$/;
+function correctDate(date: string): string {
+  return date.replace(/[Oo]/g, "0").replace(/[lI]/g, "1");
+}
 
-export function correctLookalikes(word: string): string {
-  if (DATE_WITH_LETTERS.test(word) && /\d.*\d/.test(word)) {
-    return word.replace(/[Oo]/g, "0").replace(/[lI]/g, "1");
-  }
-  return RULES.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), word);
+/** A zero in a word that has no other digit, as in "0mar" and "r0admap". */
+function correctZero(word: string): string {
+  return word
+    .replace(/^(@?)0(?=[A-Za-z]{3,}\W*$)/, "$1O")
+    .replace(/^(@?[A-Za-z]+)0(?=[a-z]+\W*$)/, "$1o");
+}
+
+/** No English word starts with l and one of these consonants, as "ldeas" and "lnvite" do. */
+function correctInitialL(word: string): string {
+  return word.replace(/^(@?)l(?=[dfmnrstv][a-z]*\W*$)/, "$1I");
+}
+
+/** These letters differ from their capitals only in size, and a name starts with a capital. */
+function correctOwnerInitial(word: string): string {
+  return word.replace(/^@[cjkopsuvwxz]/, (start) => start.toUpperCase());
+}
+
+export function correctLookalikes(word: string, confidence: number): string {
+  if (confidence >= MAX_DOUBTFUL_CONFIDENCE) return word;
+  if (DATE_WITH_LETTERS.test(word)) return correctDate(word);
+  return correctOwnerInitial(correctInitialL(correctZero(word)));
 }

@@ -5,6 +5,7 @@ import { getMeanProbability, type DecodedCharacter } from "./decodeSteps";
 import type { Mark } from "./detectMark";
 import { getImageRegion, type LineStrip } from "./lineStrip";
 import { readBracketMark } from "./readBracketMark";
+import type { SegmentReading } from "./readSegment";
 import type { Segment } from "./segmentStrip";
 import { splitWords, type Word } from "./splitWords";
 import type { TextRegion } from "./textRegion";
@@ -62,7 +63,7 @@ function createWords(segment: Segment, characters: DecodedCharacter[], fontSize:
   );
   return [...marks.map(createMarkWord), ...textWords].map((word, index) => ({
     ...word,
-    text: correctLookalikes(word.text),
+    text: correctLookalikes(word.text, word.confidence),
     hasLeadingSpace: word.hasLeadingSpace || (index > 0 && index <= marks.length),
   }));
 }
@@ -70,8 +71,7 @@ function createWords(segment: Segment, characters: DecodedCharacter[], fontSize:
 /** `characters` must not be empty. */
 export function createFragment(
   strip: LineStrip,
-  segment: Segment,
-  characters: DecodedCharacter[],
+  { segment, characters }: SegmentReading,
 ): Fragment {
   const { inkBounds, contrast, hasLeadingDivider } = segment;
   const font = measureFont(characters.map(({ text }) => text).join(""), inkBounds);

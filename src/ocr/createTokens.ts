@@ -3,6 +3,8 @@ import type { Box, RecognizedToken, Size } from "../types";
 import { getLanguage } from "./characters";
 import type { Fragment } from "./createFragment";
 import { joinFragments } from "./joinFragments";
+import { removeDuplicates } from "./removeDuplicates";
+import { restoreCapitals } from "./restoreCapitals";
 import { sortByReadingOrder } from "./sortByReadingOrder";
 import { clampValue, getQuantile } from "./statistics";
 import { getImageBounds, isLevel, type TextRegion } from "./textRegion";
@@ -45,7 +47,9 @@ export function createTokens(fragments: Fragment[], imageSize: Size): Recognized
   const included = fragments.filter((fragment) => isInk(fragment) && isLegible(fragment));
   const excluded = fragments.filter((fragment) => isInk(fragment) !== isLegible(fragment));
   // Excluded lines come last, where they cannot close the gutter between two columns.
-  const includedLines = sortByReadingOrder(joinFragments(included));
+  const includedLines = sortByReadingOrder(
+    restoreCapitals(joinFragments(removeDuplicates(included))),
+  );
   const lines = [...includedLines, ...sortByReadingOrder(excluded)];
   return lines.flatMap(({ words }, lineIndex) =>
     words.map(({ text, region, confidence, hasLeadingSpace }) => ({

@@ -22,8 +22,10 @@ export function decodeSteps(steps: CtcSteps, left: number, right: number): Decod
   let spaceProbability = 0;
   for (let step = 0; step < codePoints.length; step++) {
     const codePoint = codePoints[step];
-    spaceProbability = Math.max(spaceProbability, spaceProbabilities[step]);
-    if (codePoint === BLANK || SPACES.includes(codePoint)) continue;
+    if (codePoint === BLANK || SPACES.includes(codePoint)) {
+      spaceProbability = Math.max(spaceProbability, spaceProbabilities[step]);
+      continue;
+    }
     if (codePoint === codePoints[step - 1]) {
       const character = characters[characters.length - 1];
       character.probability = Math.max(character.probability, probabilities[step]);

@@ -114,6 +114,7 @@ function detectCheckbox(glyph: Glyph, text: FollowingText): Mark | undefined {
   );
   const isPlausible =
     side >= 0.7 * text.height &&
+    side <= 2.5 * text.height &&
     aspectRatio >= 0.6 &&
     aspectRatio <= 1.5 &&
     gap >= MIN_CHECKBOX_GAP;
@@ -159,4 +160,8 @@ export function detectMark(glyph: Glyph, followingGlyphs: Glyph[]): Mark | undef
   );
   const text = { left: nearGlyphs[0].left, centerY: (top + bottom) / 2, height: bottom - top };
   return detectBulletOrDash(glyph, text) ?? detectCheckbox(glyph, text);
+}
+
+export function isCheckbox(mark: Mark): boolean {
+  return mark.text === "☐" || mark.text === "☑";
 }

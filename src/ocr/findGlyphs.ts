@@ -33,7 +33,8 @@ function belongsToLine(component: Component, { band, pixels }: LineStrip): boole
   const isCutAtSide =
     (component.left === 0 && band.left > 0) ||
     (component.right === pixels.width && band.right < pixels.width);
-  const isStroke = getHeight(component) >= BAND_HEIGHT_PX && getWidth(component) <= inset;
+  const leavesBand = component.top < band.top || component.bottom > band.bottom;
+  const isStroke = leavesBand && getHeight(component) >= 3 * inset && getWidth(component) <= inset;
   return !isCutAtSide && !isStroke && component.top > 0 && component.bottom < pixels.height;
 }
 

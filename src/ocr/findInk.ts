@@ -15,7 +15,7 @@ const CHARACTER_RADIUS_PX = 20;
 /** Ink is at least this fraction as dark as the darkest ink near it, */
 const LOCAL_THRESHOLD = 0.4;
 /** and at least this fraction as dark as the line's typical ink. */
-const LINE_THRESHOLD = 0.25;
+const LINE_THRESHOLD = 0.2;
 
 export interface Ink {
   runs: Run[];
@@ -85,7 +85,7 @@ function findDarkInk(image: GrayImage, columns: ColumnLevels, band: Bounds): Ink
   const bridged = dilateImage(createRow(columns.maximums), STROKE_RADIUS_PX);
   const surface = erodeImage(bridged, STROKE_RADIUS_PX).data;
   const depths = surface.map((level, x) => level - columns.minimums[x]);
-  const depth = getQuantile(depths.subarray(band.left, band.right), 0.8);
+  const depth = getQuantile(depths.subarray(band.left, band.right), 0.92);
   const localDepths = dilateImage(createRow(depths), CHARACTER_RADIUS_PX).data;
   const thresholds = surface.map(
     (level, x) => level - Math.max(LOCAL_THRESHOLD * localDepths[x], LINE_THRESHOLD * depth),

@@ -18,7 +18,7 @@ const MAX_FIELD_GAP = 8;
 const MAX_COLUMN_OFFSET = 0.6;
 const MAX_COLUMN_SPACING = 3.5;
 
-const MARK = "([-•☐☑]|\\[.\\]|\\d{1,2}[.)、])";
+const MARK = "([-•·☐☑]|\\[.\\]|\\d{1,2}[.)、])";
 const ONLY_MARK = new RegExp(`^${MARK}$`);
 const LEADING_MARK = new RegExp(`^${MARK} `);
 /** Nothing but owners and dates. */

@@ -1,55 +1,43 @@
 /** Runs the recognizer on a tight crop of a segment. */
 import { getHeight, getWidth, type Bounds } from "./bounds";
-import { decodeSteps, getMeanProbability, type DecodedCharacter } from "./decodeSteps";
+import { decodeSteps, type DecodedCharacter } from "./decodeSteps";
+import { isCheckbox } from "./detectMark";
 import { getRecognizerInputSize, type InferenceModels } from "./inferenceModels";
 import { cropStrip, type LineStrip } from "./lineStrip";
 import type { Segment } from "./segmentStrip";
 
-/** How a segment is presented to the recognizer. */
-interface Framing {
-  /** The margin above and below the ink, in ink heights. */
-  margin: number;
-  /** The factor on the crop's natural width. */
-  stretch: number;
-}
-
-const FIRST_FRAMING: Framing = { margin: 0.15, stretch: 1 };
-const SECOND_FRAMING: Framing = { margin: 0.25, stretch: 1.3 };
+// Margins are in ink heights. A smaller vertical one enlarges the text, which is slower to read.
+const VERTICAL_MARGIN = 0.2;
 const SIDE_MARGIN = 0.25;
-/** A segment with a less probable character is read a second time. */
-const MIN_FINAL_PROBABILITY = 0;
 
-function getCropBounds({ pixels }: LineStrip, segment: Segment, framing: Framing): Bounds {
-  const { inkBounds, mark } = segment;
-  const inkHeight = getHeight(inkBounds);
-  const minLeft = mark ? mark.bounds.right + 2 : 0;
-  return {
-    left: Math.max(minLeft, Math.round(inkBounds.left - SIDE_MARGIN * inkHeight)),
-    right: Math.min(pixels.width, Math.round(inkBounds.right + SIDE_MARGIN * inkHeight)),
-    top: Math.max(0, Math.round(inkBounds.top - framing.margin * inkHeight)),
-    bottom: Math.min(pixels.height, Math.round(inkBounds.bottom + framing.margin * inkHeight)),
-  };
+export interface SegmentReading {
+  segment: Segment;
+  characters: DecodedCharacter[];
 }
 
-async function readWithFraming(
-  models: InferenceModels,
-  strip: LineStrip,
-  segment: Segment,
-  framing: Framing,
-): Promise<DecodedCharacter[]> {
-  const crop = getCropBounds(strip, segment, framing);
-  const inputSize = getRecognizerInputSize((framing.stretch * getWidth(crop)) / getHeight(crop));
-  const steps = await models.runRecognizer(cropStrip(strip, crop), inputSize);
-  return decodeSteps(steps, crop.left, crop.right);
+/** The crop leaves out a bullet or a dash, but holds a checkbox for `confirmCheckbox`. */
+function getCropBounds({ pixels }: LineStrip, { inkBounds, mark }: Segment): Bounds {
+  const sideMarginPx = Math.round(SIDE_MARGIN * getHeight(inkBounds));
+  const verticalMarginPx = Math.round(VERTICAL_MARGIN * getHeight(inkBounds));
+  const left =
+    mark && isCheckbox(mark)
+      ? mark.bounds.left - sideMarginPx
+      : Math.max(mark?.bounds.right ?? 0, inkBounds.left - sideMarginPx);
+  return {
+    left: Math.max(0, left),
+    right: Math.min(pixels.width, inkBounds.right + sideMarginPx),
+    top: Math.max(0, inkBounds.top - verticalMarginPx),
+    bottom: Math.min(pixels.height, inkBounds.bottom + verticalMarginPx),
+  };
 }
 
 export async function readSegment(
   models: InferenceModels,
   strip: LineStrip,
   segment: Segment,
-): Promise<DecodedCharacter[]> {
-  const first = await readWithFraming(models, strip, segment, FIRST_FRAMING);
-  if (first.every(({ probability }) => probability >= MIN_FINAL_PROBABILITY)) return first;
-  const second = await readWithFraming(models, strip, segment, SECOND_FRAMING);
-  return getMeanProbability(second) > getMeanProbability(first) ? second : first;
+): Promise<SegmentReading> {
+  const crop = getCropBounds(strip, segment);
+  const inputSize = getRecognizerInputSize(getWidth(crop) / getHeight(crop));
+  const steps = await models.runRecognizer(cropStrip(strip, crop), inputSize);
+  return { segment, characters: decodeSteps(steps, crop.left, crop.right) };
 }

@@ -6,13 +6,14 @@ import {
   type Recognition,
   type RecognitionOptions,
 } from "../types";
+import { confirmCheckbox } from "./confirmCheckbox";
 import { createFragment, type Fragment } from "./createFragment";
 import { createTokens } from "./createTokens";
 import { detectOrientation } from "./detectOrientation";
 import { detectRegions } from "./detectRegions";
 import { createImageView, type ImageView } from "./imageView";
 import type { InferenceModels } from "./inferenceModels";
-import { readLineStrip } from "./lineStrip";
+import { readLineStrip, type LineStrip } from "./lineStrip";
 import { mergeRegions } from "./mergeRegions";
 import { readSegment } from "./readSegment";
 import { segmentStrip } from "./segmentStrip";
@@ -38,21 +39,34 @@ function makeCancellable(models: InferenceModels, signal?: AbortSignal): Inferen
   };
 }
 
+async function readFragments(models: InferenceModels, strip: LineStrip): Promise<Fragment[]> {
+  const fragments: Fragment[] = [];
+  for (const segment of segmentStrip(strip)) {
+    const reading = confirmCheckbox(await readSegment(models, strip, segment));
+    if (reading.characters.length > 0) fragments.push(createFragment(strip, reading));
+  }
+  return fragments;
+}
+
+/** Skia and ONNX Runtime have their own threads, so the next strip is drawn while one is read. */
 async function readLines(
   models: InferenceModels,
   view: ImageView,
   lines: TextRegion[],
   onProgress: (fraction: number) => void,
 ): Promise<Fragment[]> {
+  const readStrip = (index: number) =>
+    index < lines.length ? readLineStrip(view, lines[index], lines) : undefined;
   const fragments: Fragment[] = [];
-  for (const [index, line] of lines.entries()) {
-    const strip = await readLineStrip(view, line, lines);
-    const segments = segmentStrip(strip);
-    for (const segment of segments) {
-      const characters = await readSegment(models, strip, segment);
-      if (characters.length > 0) fragments.push(createFragment(strip, segment, characters));
-    }
-    onProgress((index + 1) / lines.length);
+  let strip = await readStrip(0);
+  for (let nextIndex = 1; strip; nextIndex++) {
+    const [nextStrip, stripFragments] = await Promise.all([
+      readStrip(nextIndex),
+      readFragments(models, strip),
+    ]);
+    fragments.push(...stripFragments);
+    strip = nextStrip;
+    onProgress(nextIndex / lines.length);
   }
   return fragments;
 }

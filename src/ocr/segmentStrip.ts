@@ -21,7 +21,7 @@ const GLYPH_BLUR_PX = 4;
 
 /** A stretch of a line that is read in one run of the recognizer. Positions are in strip pixels. */
 export interface Segment {
-  mark: Mark | undefined;
+  mark: (Mark & { glyph: Glyph }) | undefined;
   /** The glyphs after the mark. */
   glyphs: Glyph[];
   inkBounds: Bounds;
@@ -92,7 +92,7 @@ export function segmentStrip(strip: LineStrip): Segment[] {
     const textGlyphs = glyphs.slice(textStart, end);
     const inkBounds = getInkBounds(textGlyphs, strip.band);
     segments.push({
-      mark,
+      mark: mark && { ...mark, glyph: glyphs[start] },
       glyphs: textGlyphs,
       inkBounds,
       contrast: getQuantile(ink.contrasts.subarray(inkBounds.left, inkBounds.right), 0.85),

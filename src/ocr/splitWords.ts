@@ -22,6 +22,15 @@ interface Gap {
   right: number;
 }
 
+// Widths are in font sizes, beyond the line's usual gap between letters.
+const MIN_HAN_SPACE = 0.35;
+const MIN_MIXED_SCRIPT_SPACE = 0.1;
+const MIN_LATIN_SPACE = 0.03;
+/** How much wider a Latin space must be for each factor of 10 by which it is less probable. */
+const SPACE_PER_DECADE = 0.08;
+const CERTAIN_SPACE_PROBABILITY = 0.8;
+const MAX_LETTER_GAP = 0.15;
+
 const NO_SPACE_AFTER = /[@＠(（“\u3001-\u303f\uff01-\uff60]/;
 const NO_SPACE_BEFORE = /[,.;:!?%)”’\u3001-\u303f\uff01-\uff1f]/;
 const OWNER_SIGN = /^[@＠]/;
@@ -38,12 +47,14 @@ function findGap(glyphs: Bounds[], leftX: number, rightX: number): Gap {
   return widest;
 }
 
-/** `extraGap` is how much wider than the line's usual letter gap this one is, in font sizes. */
 function isSpace(previous: string, next: DecodedCharacter, extraGap: number): boolean {
   if (NO_SPACE_AFTER.test(previous) || NO_SPACE_BEFORE.test(next.text)) return false;
-  if (isHanCharacter(previous) && isHanCharacter(next.text)) return extraGap > 0.35;
-  if (isHanCharacter(previous) || isHanCharacter(next.text)) return extraGap > 0.15;
-  return Math.log10(next.spaceProbability) + 12 * extraGap > -0.7;
+  if (isHanCharacter(previous) && isHanCharacter(next.text)) return extraGap > MIN_HAN_SPACE;
+  if (isHanCharacter(previous) || isHanCharacter(next.text) || OWNER_SIGN.test(next.text)) {
+    return extraGap > MIN_MIXED_SCRIPT_SPACE || next.spaceProbability >= CERTAIN_SPACE_PROBABILITY;
+  }
+  if (next.spaceProbability >= CERTAIN_SPACE_PROBABILITY) return true;
+  return extraGap > MIN_LATIN_SPACE - SPACE_PER_DECADE * Math.log10(next.spaceProbability);
 }
 
 function startsWord(word: Word, character: string): boolean {
@@ -64,7 +75,7 @@ export function splitWords(
     .slice(1)
     .map((character, index) => findGap(glyphs, characters[index].x, character.x));
   const gapWidths = gaps.map(({ left, right }) => (right - left) / fontSize);
-  const letterGap = Math.min(0.15, getQuantile(gapWidths, 0.4));
+  const letterGap = Math.min(MAX_LETTER_GAP, getQuantile(gapWidths, 0.4));
 
   const words: Word[] = [];
   characters.forEach((character, index) => {

@@ -1,0 +1,49 @@
+/**
+ * The recognizer reads handwritten block capitals in a mixture of cases, such as "CrEATe". Where
+ * that pattern is common, the doubtful words are set in capitals. Confident words are never changed.
+ */
+import type { Fragment, PlacedWord } from "./createFragment";
+
+const MAX_DOUBTFUL_CONFIDENCE = 0.95;
+const MIXED_CASE = /[a-z][A-Z]|[A-Z]{2}[a-z]/;
+const MIN_MIXED_WORD_RATIO = 0.06;
+/** Of the letters after each word's first. Ordinary text stays near 0. */
+const MIN_CAPITAL_RATIO = 0.35;
+/** With fewer, a single "iOS" or "PRs" would decide. */
+const MIN_MIXED_WORD_COUNT = 2;
+
+function isDoubtful(word: PlacedWord): boolean {
+  return word.confidence < MAX_DOUBTFUL_CONFIDENCE;
+}
+
+function hasInnerCapital(word: PlacedWord): boolean {
+  return /.[A-Z]/.test(word.text);
+}
+
+function countMatches(text: string, pattern: RegExp): number {
+  return text.match(pattern)?.length ?? 0;
+}
+
+function isInBlockCapitals(words: PlacedWord[]): boolean {
+  const latinWords = words.filter(({ text }) => /[A-Za-z]{2}/.test(text));
+  const mixedWords = latinWords.filter((word) => isDoubtful(word) && MIXED_CASE.test(word.text));
+  const letters = latinWords.map(({ text }) => text.slice(1)).join("");
+  return (
+    mixedWords.length >= Math.max(MIN_MIXED_WORD_COUNT, MIN_MIXED_WORD_RATIO * latinWords.length) &&
+    countMatches(letters, /[A-Z]/g) >= MIN_CAPITAL_RATIO * countMatches(letters, /[A-Za-z]/g)
+  );
+}
+
+function capitalizeWord(word: PlacedWord): PlacedWord {
+  const isBracketMark = word.text === "[x]";
+  return isDoubtful(word) && !isBracketMark ? { ...word, text: word.text.toUpperCase() } : word;
+}
+
+export function restoreCapitals(lines: Fragment[]): Fragment[] {
+  const isImageInCapitals = isInBlockCapitals(lines.flatMap(({ words }) => words));
+  return lines.map((line) =>
+    (isImageInCapitals && line.words.some(hasInnerCapital)) || isInBlockCapitals(line.words)
+      ? { ...line, words: line.words.map(capitalizeWord) }
+      : line,
+  );
+}
