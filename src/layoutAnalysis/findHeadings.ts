@@ -18,8 +18,11 @@ interface HeadingRow {
 
 export const MIN_HEADING_FONT_SIZE_RATIO = 1.12;
 const MAX_HEADING_LENGTH = 30;
+const MIN_LABEL_FRACTION = 0.75;
 const MIN_MARKED_FRACTION = 0.8;
 const MIN_GAP_RATIO = 1.2;
+/** Text that is more scattered than this is not arranged in columns. */
+const MAX_STACKS_PER_COLUMN = 2.5;
 /** A heading has at most this fraction of the length of a usual item. */
 const MAX_LENGTH_RATIO = 0.5;
 /** A line that is closer to a heading than this many font sizes may be part of it. */
@@ -65,11 +68,13 @@ const HEADING_RULES = [
 ];
 
 function isLabel(line: TextLine): boolean {
+  const length = getReadingLength(line.text);
   return (
     !line.hasMark &&
     !line.hasFields &&
     !hasProsePunctuation(line) &&
-    getReadingLength(line.text) <= MAX_HEADING_LENGTH
+    length > 1 &&
+    length <= MAX_HEADING_LENGTH
   );
 }
 
@@ -79,7 +84,7 @@ function isRowOfLabels(stacks: Stack[]): boolean {
   const labels = stacks
     .filter(([line], index) => isLabel(line) && breaksByStack[index][0]?.textCue !== "wrap")
     .map(([line]) => line.text);
-  return new Set(labels).size > stacks.length / 2;
+  return new Set(labels).size >= MIN_LABEL_FRACTION * stacks.length;
 }
 
 /** Adds the second line of a heading such as "In / progress". */
@@ -106,5 +111,8 @@ export function findHeadings(lines: TextLine[]): Block[] {
     headings: row.map(([line]) => line),
     blocksByStack: groupIntoBlocks(groupIntoStacks(omitLines(lines, headings.flat()))),
   };
-  return isRowOfLabels(row) && HEADING_RULES.some((rule) => rule(headingRow)) ? headings : [];
+  const isDrawing = headingRow.blocksByStack.length > MAX_STACKS_PER_COLUMN * row.length;
+  const isHeadingRow =
+    !isDrawing && isRowOfLabels(row) && HEADING_RULES.some((rule) => rule(headingRow));
+  return isHeadingRow ? headings : [];
 }

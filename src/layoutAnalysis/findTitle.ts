@@ -1,7 +1,7 @@
 /** The title is a line that stands alone at the top and differs from the text under it. */
 import { MAX_LENGTHS } from "../types";
 import { findHeadings } from "./findHeadings";
-import { findTopRow } from "./findTopRow";
+import { findTopRow, getTopLines } from "./findTopRow";
 import { groupIntoBlocks, type Block } from "./groupIntoBlocks";
 import { groupIntoStacks } from "./groupIntoStacks";
 import {
@@ -29,6 +29,9 @@ const MARK_WIDTH_RANGE = { min: 0.3, max: 2 };
 const MAX_TITLE_FONT_SIZE_RATIO = 1.25;
 const MAX_TITLE_PITCH = 1.8;
 const MAX_TITLE_LINE_COUNT = 3;
+/** The number of small lines, such as a logo or a date, that may stand above a large title. */
+const MAX_LINE_COUNT_ABOVE = 5;
+const MIN_FONT_SIZE_RATIO_UNDER_TEXT = 1.5;
 
 function isLargerThanBody(line: TextLine, body: TextLine[]): boolean {
   const readsAsItem = line.hasOwner || line.hasMark || hasProsePunctuation(line);
@@ -59,8 +62,10 @@ function isSetApartFromBody(line: TextLine, body: TextLine[]): boolean {
 }
 
 function isAboveParagraph(line: TextLine, body: TextLine[]): boolean {
-  const [[firstBlock, secondBlock = []]] = groupIntoBlocks(groupIntoStacks([line, ...body]));
-  return firstBlock.length === 1 && secondBlock.length > 1 && secondBlock.some(hasProsePunctuation);
+  const [[firstBlock, ...blocks]] = groupIntoBlocks(groupIntoStacks([line, ...body]));
+  // A subtitle may come between the title and the paragraph.
+  const isParagraph = (block: Block) => block.length > 1 && block.some(hasProsePunctuation);
+  return firstBlock.length === 1 && blocks.slice(0, 2).some(isParagraph);
 }
 
 /** For a title in the same font size as the body. */
@@ -93,22 +98,24 @@ function findLoneTopLine(lines: TextLine[]): Block {
     return largest ? [largest, ...dates] : [];
   }
   // A distant heading can appear level with the title. Its own row is then the longer one.
-  const hidesLongerRow = findHeadings(omitLines(lines, [largest])).length >= row.length;
-  return hidesLongerRow ? [largest] : [];
+  const title = [largest, lines[0]].find(
+    (line) => findHeadings(omitLines(lines, [line])).length >= row.length,
+  );
+  return title ? [title] : [];
 }
 
 /** Returns the further lines of a title that starts with `line`. */
 function findContinuation(line: TextLine, body: TextLine[], maxLineCount: number): Block {
-  const [next] = maxLineCount > 0 ? findLoneTopLine(body) : [];
-  if (!next || next.hasMark) {
+  const next = body.find((other) => other.centerY > line.centerY && getOverlap(line, other) > 0);
+  if (!next || next.hasMark || maxLineCount === 0) {
     return [];
   }
   const rest = omitLines(body, [next]);
   const isContinuation =
-    isLargerThanBody(next, rest) &&
-    getFontSizeRatio(line, next) <= MAX_TITLE_FONT_SIZE_RATIO &&
     getPitch(line, next) <= MAX_TITLE_PITCH &&
-    getOverlap(line, next) > 0;
+    getFontSizeRatio(line, next) <= MAX_TITLE_FONT_SIZE_RATIO &&
+    isLargerThanBody(next, rest) &&
+    findLoneTopLine(body)[0] === next;
   return isContinuation ? [next, ...findContinuation(next, rest, maxLineCount - 1)] : [];
 }
 
@@ -122,8 +129,7 @@ function startsSections(line: TextLine, body: TextLine[]): boolean {
   );
 }
 
-/** Returns the lines of the title, or none when the board has no title. */
-export function findTitle(lines: TextLine[]): Block {
+function findTitleAtTop(lines: TextLine[]): Block {
   const topLines = findLoneTopLine(lines);
   const body = omitLines(lines, topLines);
   const [line] = topLines;
@@ -133,4 +139,18 @@ export function findTitle(lines: TextLine[]): Block {
   const titleLines = [...topLines, ...findContinuation(line, body, MAX_TITLE_LINE_COUNT - 1)];
   const isTitle = isLargerThanBody(line, omitLines(body, titleLines)) || isPlainTitle(line, body);
   return isTitle && getBlockText(titleLines).length <= MAX_LENGTHS.title ? titleLines : [];
+}
+
+/** Returns the lines of the title, or none when the board has no title. */
+export function findTitle(allLines: TextLine[]): Block {
+  const lines = getTopLines(allLines);
+  const title = findTitleAtTop(lines);
+  if (title.length > 0) {
+    return title;
+  }
+  const minFontSize = MIN_FONT_SIZE_RATIO_UNDER_TEXT * getMedianFontSize(lines);
+  const largeLineIndex = lines
+    .slice(0, MAX_LINE_COUNT_ABOVE + 1)
+    .findIndex((line) => line.fontSize >= minFontSize);
+  return largeLineIndex > 0 ? findTitleAtTop(lines.slice(largeLineIndex)) : [];
 }

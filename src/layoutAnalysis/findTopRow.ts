@@ -9,6 +9,14 @@ const MAX_DRIFT = 0.1;
 /** and never by more than this many font sizes. */
 const MAX_DRIFTED_OFFSET = 1.6;
 
+/** Enough lines to show the usual font size and spacing of a board. */
+const TOP_LINE_COUNT = 60;
+
+/** The title and the headings are judged against these lines, however long the board is. */
+export function getTopLines(lines: TextLine[]): TextLine[] {
+  return lines.slice(0, TOP_LINE_COUNT);
+}
+
 function isNextInRow(line: TextLine, next: TextLine): boolean {
   const gap = -getOverlap(line, next);
   const fontSize = Math.min(line.fontSize, next.fontSize);

@@ -1,7 +1,7 @@
 /** Joins the wrapped lines of a card, bullet or paragraph. */
 import type { Stack } from "./groupIntoStacks";
 import { getLineBreaks, type LineBreak } from "./lineBreak";
-import { getFontSizeRatio } from "./lineGeometry";
+import { getFontSizeRatio, getLineCenterX } from "./lineGeometry";
 import { MAX_WRAP_PITCH, measurePitchLimits, type PitchLimits } from "./measurePitchLimits";
 import { holdsOnlyFields, type TextLine } from "./textLine";
 
@@ -9,6 +9,8 @@ import { holdsOnlyFields, type TextLine } from "./textLine";
 export type Block = TextLine[];
 
 const MAX_FONT_SIZE_RATIO = 1.6;
+/** The slope that a line may still have after straightening. */
+const MAX_TILT = 0.06;
 /** In font sizes. */
 const MIN_HANGING_INDENT = 0.4;
 /** More consecutive wraps than this, with no cue in their text, are a closely written list. */
@@ -20,16 +22,26 @@ function hasHangingIndent({ upper, lower }: LineBreak): boolean {
   return upper.hasMark && lower.left - upper.left >= MIN_HANGING_INDENT * upper.fontSize;
 }
 
+/** A tilt adds to the pitch between a long line and a short one, whose centres are far apart. */
+function getTiltAllowance({ upper, lower }: LineBreak): number {
+  return (MAX_TILT * Math.abs(getLineCenterX(upper) - getLineCenterX(lower))) / upper.fontSize;
+}
+
 function isWrap(lineBreak: LineBreak, limits: PitchLimits): boolean {
   const { upper, lower, pitch, textCue, isUpperFull } = lineBreak;
-  if (textCue === "newItem" || pitch > MAX_WRAP_PITCH) {
+  if (textCue === "newItem") {
     return false;
   }
-  if (textCue === "wrap") {
-    return holdsOnlyFields(lower) || pitch < limits.withTextCue;
+  if (holdsOnlyFields(lower)) {
+    return pitch < MAX_WRAP_PITCH;
   }
-  const limit = hasHangingIndent(lineBreak) ? limits.withHangingIndent : limits.withoutCue;
-  return pitch < limit && isUpperFull && getFontSizeRatio(upper, lower) <= MAX_FONT_SIZE_RATIO;
+  if (textCue === "wrap") {
+    return isUpperFull
+      ? pitch - getTiltAllowance(lineBreak) < limits.withTextCue
+      : pitch < Math.min(limits.withTextCue, limits.withWeakCue);
+  }
+  const limit = hasHangingIndent(lineBreak) ? limits.withWeakCue : limits.withoutCue;
+  return pitch < limit && getFontSizeRatio(upper, lower) <= MAX_FONT_SIZE_RATIO;
 }
 
 function isCloselyWrittenList(wraps: LineBreak[], isWholeStack: boolean): boolean {

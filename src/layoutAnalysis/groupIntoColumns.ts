@@ -1,7 +1,7 @@
 /** Sorts the lines under the title into columns of items. */
 import { getSum } from "../ocr/statistics";
 import { findHeadings, MIN_HEADING_FONT_SIZE_RATIO } from "./findHeadings";
-import { findTopRow } from "./findTopRow";
+import { findTopRow, getTopLines } from "./findTopRow";
 import { getMedian } from "./getMedian";
 import { groupIntoBlocks, type Block } from "./groupIntoBlocks";
 import { groupIntoStacks, type Stack } from "./groupIntoStacks";
@@ -85,7 +85,7 @@ function splitIntoSections(columns: TextColumn[]): TextColumn[] {
 
 /** Without headings, the result is one list in reading order. */
 export function groupIntoColumns(lines: TextLine[]): TextColumn[] {
-  const headings = findHeadingsUnderRemarks(lines, MAX_REMARK_COUNT);
+  const headings = findHeadingsUnderRemarks(getTopLines(lines), MAX_REMARK_COUNT);
   const stacks = groupIntoStacks(omitLines(lines, headings.flat())).sort(
     ([a], [b]) => a.tokens[0].lineIndex - b.tokens[0].lineIndex,
   );

@@ -14,7 +14,9 @@ export interface LineBreak {
   isNarrow: boolean;
   /** The first word of `lower` would not have fitted on `upper`. */
   isUpperFull: boolean;
-  /** What the text says about the break. Null when it allows both readings. */
+  /** `upper` is a full line of running text. */
+  isInParagraph: boolean;
+  /** What the wording and the line lengths say about the break. Null when both readings fit. */
   textCue: "wrap" | "newItem" | null;
 }
 
@@ -36,11 +38,9 @@ function endsWithField({ text, itemText, hasFields }: TextLine): boolean {
   return hasFields && !text.endsWith(lastWord);
 }
 
-interface TextContext {
+interface TextContext extends Pick<LineBreak, "isUpperFull" | "isInParagraph"> {
   /** Items on this board start with a capital, so a lower-case word continues one. */
   isCapitalized: boolean;
-  /** The upper line is a full line of running text. */
-  isInParagraph: boolean;
 }
 
 function getTextCue(upper: TextLine, lower: TextLine, context: TextContext): LineBreak["textCue"] {
@@ -55,7 +55,8 @@ function getTextCue(upper: TextLine, lower: TextLine, context: TextContext): Lin
   if (isContinued) {
     return "wrap";
   }
-  return endsWithField(upper) && !context.isInParagraph ? "newItem" : null;
+  const endsEarly = !context.isUpperFull && !holdsOnlyFields(upper);
+  return endsEarly || (endsWithField(upper) && !context.isInParagraph) ? "newItem" : null;
 }
 
 function getStackBreaks(stack: Stack, isCapitalized: boolean): LineBreak[] {
@@ -74,7 +75,8 @@ function getStackBreaks(stack: Stack, isCapitalized: boolean): LineBreak[] {
       pitch: (lower.centerY - upper.centerY) / fontSize,
       isNarrow,
       isUpperFull,
-      textCue: getTextCue(upper, lower, { isCapitalized, isInParagraph }),
+      isInParagraph,
+      textCue: getTextCue(upper, lower, { isCapitalized, isUpperFull, isInParagraph }),
     };
   });
 }

@@ -6,8 +6,8 @@ import type { LineBreak } from "./lineBreak";
 export interface PitchLimits {
   /** For a break whose text reads as a wrap. */
   withTextCue: number;
-  /** For a line that is indented under a bullet. */
-  withHangingIndent: number;
+  /** For a hanging indent, and for a text cue after a line that had room for more. */
+  withWeakCue: number;
   withoutCue: number;
 }
 
@@ -26,11 +26,8 @@ const NOTICEABLE_RATIO = 1.08;
 /** A wrap that the text shows may be this much wider than the board's usual wrap. */
 const TEXT_CUE_RATIO = 1.35;
 
-function getMedianPitch(breaks: LineBreak[], textCue: LineBreak["textCue"]): number | null {
-  const pitches = breaks
-    .filter((lineBreak) => lineBreak.textCue === textCue && lineBreak.pitch <= MAX_WRAP_PITCH)
-    .map(({ pitch }) => pitch);
-  return pitches.length > 0 ? getMedian(pitches) : null;
+function getMedianPitch(breaks: LineBreak[]): number | null {
+  return breaks.length > 0 ? getMedian(breaks.map(({ pitch }) => pitch)) : null;
 }
 
 function hasCardSpacing(breaks: LineBreak[]): boolean {
@@ -39,18 +36,26 @@ function hasCardSpacing(breaks: LineBreak[]): boolean {
 }
 
 function getLimitWithoutCue(breaks: LineBreak[], wrapPitch: number | null, itemPitch: number) {
-  if (wrapPitch !== null && itemPitch > wrapPitch * NOTICEABLE_RATIO) {
+  // In a list with one spacing, a single misleading cue must not join every line.
+  const hasReference = itemPitch < Infinity || breaks.some(({ isInParagraph }) => isInParagraph);
+  if (wrapPitch !== null && hasReference && itemPitch > wrapPitch * NOTICEABLE_RATIO) {
     return Math.min(wrapPitch * DISTINCT_RATIO, (wrapPitch + itemPitch) / 2);
   }
   return Math.min(hasCardSpacing(breaks) ? CARD_LIMIT : DEFAULT_LIMIT, itemPitch / DISTINCT_RATIO);
 }
 
 export function measurePitchLimits(breaks: LineBreak[]): PitchLimits {
-  const wrapPitch = getMedianPitch(breaks, "wrap");
-  const itemPitch = getMedianPitch(breaks, "newItem") ?? Infinity;
+  const wraps = breaks.filter(
+    ({ textCue, pitch }) => textCue === "wrap" && pitch <= MAX_WRAP_PITCH,
+  );
+  const itemBreaks = breaks.filter(
+    ({ textCue, pitch }) => textCue === "newItem" || pitch > MAX_WRAP_PITCH,
+  );
+  const wrapPitch = getMedianPitch(wraps);
+  const itemPitch = getMedianPitch(itemBreaks) ?? Infinity;
   return {
-    withTextCue: (wrapPitch ?? 0) * TEXT_CUE_RATIO,
-    withHangingIndent: itemPitch / NOTICEABLE_RATIO,
-    withoutCue: getLimitWithoutCue(breaks, wrapPitch, itemPitch),
+    withTextCue: Math.min(MAX_WRAP_PITCH, (wrapPitch ?? 0) * TEXT_CUE_RATIO),
+    withWeakCue: Math.min(MAX_WRAP_PITCH, itemPitch / NOTICEABLE_RATIO),
+    withoutCue: Math.min(MAX_WRAP_PITCH, getLimitWithoutCue(breaks, wrapPitch, itemPitch)),
   };
 }

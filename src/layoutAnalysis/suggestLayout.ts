@@ -2,17 +2,23 @@ import { getSum } from "../ocr/statistics";
 import type { BoardLayout } from "../types";
 import type { Block } from "./groupIntoBlocks";
 import type { TextColumn } from "./groupIntoColumns";
-import { hasProsePunctuation } from "./prose";
+import { getReadingLength, hasProsePunctuation } from "./prose";
+import { getBlockText } from "./textLine";
 
 /** A board on which this fraction of the items has a mark, an owner or a date is a task list. */
 const MIN_TASK_FRACTION = 0.2;
+/** Longer unmarked text, in letters, is a paragraph even without punctuation. */
+const MAX_TASK_LENGTH = 85;
 const MIN_ALIGNED_FRACTION = 0.6;
 /** In font sizes. */
 const MAX_ALIGNMENT_OFFSET = 0.8;
 
 function isParagraph(block: Block): boolean {
   const isTask = block[0].hasMark || block.some((line) => line.hasOwner);
-  return !isTask && block.some(hasProsePunctuation);
+  return (
+    !isTask &&
+    (block.some(hasProsePunctuation) || getReadingLength(getBlockText(block)) > MAX_TASK_LENGTH)
+  );
 }
 
 function countCharacters(blocks: Block[]): number {

@@ -19,6 +19,9 @@ interface Candidate extends DueDateMatch {
   hasCue: boolean;
 }
 
+/** Every date format has one of these. Most lines have none, and skip the formats. */
+const DATE_CHARACTER = /[\d月]/;
+
 const WEEKDAY = "(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?";
 const ENGLISH_CUE = "\\b(?:due(?: date| by| on| before)?|deadline|by|before|until|till|eta|ddl)";
 const CHINESE_CUE = "(?:截止|截至|到期)(?:日期|时间|日|到|至|于)?|期限|最晚|最迟";
@@ -96,6 +99,9 @@ function createCandidate(date: WrittenDate, referenceYear: number): Candidate | 
 
 /** Finds the only date, or the only date with a cue word, in a line that `foldToAscii` returned. */
 export function findDueDate(foldedLine: string, referenceDate: Date): DueDateMatch | null {
+  if (!DATE_CHARACTER.test(foldedLine)) {
+    return null;
+  }
   const candidates = findWrittenDates(foldedLine).flatMap(
     (date) => createCandidate(date, referenceDate.getFullYear()) ?? [],
   );
