@@ -74,7 +74,7 @@ test.describe("with three boards", () => {
 
   test("an edit made just before leaving the editor shows in History", async ({ page }) => {
     await getBoardRow(page, "Launch Checklist").tap();
-    await page.getByRole("heading", { name: "Launch Checklist" }).tap();
+    await getButton(page, "Launch Checklist").tap();
     await page.getByRole("textbox", { name: "Board title" }).fill("Launch plan");
     await getButton(page, "Back").tap();
 

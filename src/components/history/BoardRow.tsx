@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -34,6 +34,7 @@ export const BoardRow = memo(function BoardRow({
   const { isCompact } = useWindowLayout();
   const isNarrow = useIsRowNarrow();
   const { formatRecentDate } = useDateFormat();
+  const [isSwiping, setIsSwiping] = useState(false);
   const { title, layout, itemCount, checkedCount, matchingItem } = board;
   const layoutName = t(`common.layouts.${layout}`);
   const itemCountText = t("history.itemCount", { count: itemCount });
@@ -50,10 +51,17 @@ export const BoardRow = memo(function BoardRow({
     .filter(Boolean)
     .join(", ");
 
+  // Releasing a mouse button at the end of a swipe also counts as a press.
+  function openUnlessSwiping() {
+    if (!isSwiping) {
+      onOpen(board);
+    }
+  }
+
   return (
-    <SwipeToDelete onDelete={() => onDelete(board)}>
+    <SwipeToDelete onDelete={() => onDelete(board)} onSwipingChange={setIsSwiping}>
       <Card style={styles.card}>
-        <Touchable aria-label={accessibleName} onPress={() => onOpen(board)} style={rowStyles.row}>
+        <Touchable aria-label={accessibleName} onPress={openUnlessSwiping} style={rowStyles.row}>
           <Thumbnail path={board.thumbnailPath} fallbackIcon={LAYOUT_ICONS[layout]} />
           <View style={[rowStyles.texts, isCompact && rowStyles.compactTexts]}>
             <HighlightedText

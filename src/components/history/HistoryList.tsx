@@ -25,6 +25,9 @@ const getEntryKey = (entry: HistoryEntry) => `${getEntryType(entry)}-${entry.id}
 /** FlashList otherwise holds the old first row in view, which hides a row added above it. */
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
+/** Each search renders every mounted row again, so few rows are kept outside the window. */
+const DRAW_DISTANCE_PX = 150;
+
 interface HistoryListProps {
   searchText: string;
   onSearchTextChange: (searchText: string) => void;
@@ -100,6 +103,7 @@ export function HistoryList({
           />
         }
         ListEmptyComponent={isSearching ? noMatchState : <HistorySkeleton />}
+        drawDistance={DRAW_DISTANCE_PX}
         onEndReached={() => dispatch(loadNextHistoryPage())}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}

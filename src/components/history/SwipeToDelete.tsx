@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -12,14 +12,15 @@ const ACTION_WIDTH = 104;
 
 interface SwipeToDeleteProps {
   onDelete: () => void;
+  /** Receives true when a drag starts, and false once the row is back at rest. */
+  onSwipingChange: (isSwiping: boolean) => void;
   children: ReactNode;
 }
 
 /** Calls `onDelete` after a swipe to the left and slides back, so a recycled row is never open. */
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({ onDelete, onSwipingChange, children }: SwipeToDeleteProps) {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isSwiping, setIsSwiping] = useState(false);
 
   function completeSwipe() {
     swipeableRef.current?.close();
@@ -31,13 +32,12 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
       ref={swipeableRef}
       overshootFriction={4}
       renderRightActions={renderDeleteHint}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableOpenStartDrag={() => onSwipingChange(true)}
       onSwipeableWillOpen={completeSwipe}
-      onSwipeableWillClose={() => setIsSwiping(false)}
+      onSwipeableClose={() => onSwipingChange(false)}
       containerStyle={styles.container}
     >
-      {/* Releasing a pointer over the row would otherwise also press it. */}
-      <View pointerEvents={isSwiping ? "none" : "auto"}>{children}</View>
+      {children}
     </ReanimatedSwipeable>
   );
 }
