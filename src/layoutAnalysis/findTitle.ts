@@ -11,7 +11,7 @@ import {
   getPitch,
   omitLines,
 } from "./lineGeometry";
-import { hasProsePunctuation } from "./prose";
+import { getReadingLength, hasProsePunctuation } from "./prose";
 import { isStatusWord } from "./statusWords";
 import { getBlockText, holdsOnlyFields, type TextLine } from "./textLine";
 
@@ -31,7 +31,7 @@ const MAX_TITLE_PITCH = 1.8;
 const MAX_TITLE_LINE_COUNT = 3;
 /** The number of small lines, such as a logo or a date, that may stand above a large title. */
 const MAX_LINE_COUNT_ABOVE = 5;
-const MIN_FONT_SIZE_RATIO_UNDER_TEXT = 1.5;
+const MIN_DOMINANT_FONT_SIZE_RATIO = 1.4;
 
 function isLargerThanBody(line: TextLine, body: TextLine[]): boolean {
   const readsAsItem = line.hasOwner || line.hasMark || hasProsePunctuation(line);
@@ -138,19 +138,25 @@ function findTitleAtTop(lines: TextLine[]): Block {
   }
   const titleLines = [...topLines, ...findContinuation(line, body, MAX_TITLE_LINE_COUNT - 1)];
   const isTitle = isLargerThanBody(line, omitLines(body, titleLines)) || isPlainTitle(line, body);
-  return isTitle && getBlockText(titleLines).length <= MAX_LENGTHS.title ? titleLines : [];
+  const text = getBlockText(titleLines);
+  // A single large letter or digit is usually a misread drawing.
+  const hasTitleLength = getReadingLength(text) > 1 && text.length <= MAX_LENGTHS.title;
+  return isTitle && hasTitleLength ? titleLines : [];
+}
+
+/** Returns the index of a line that is much larger than the lines above it and the body, or -1. */
+function findDominantLineIndex(lines: TextLine[]): number {
+  const bodyFontSize = getMedianFontSize(lines);
+  return lines.slice(0, MAX_LINE_COUNT_ABOVE + 1).findIndex((line, index) => {
+    const fontSizes = [bodyFontSize, ...lines.slice(0, index).map(({ fontSize }) => fontSize)];
+    return index > 0 && line.fontSize >= MIN_DOMINANT_FONT_SIZE_RATIO * Math.max(...fontSizes);
+  });
 }
 
 /** Returns the lines of the title, or none when the board has no title. */
-export function findTitle(allLines: TextLine[]): Block {
-  const lines = getTopLines(allLines);
-  const title = findTitleAtTop(lines);
-  if (title.length > 0) {
-    return title;
-  }
-  const minFontSize = MIN_FONT_SIZE_RATIO_UNDER_TEXT * getMedianFontSize(lines);
-  const largeLineIndex = lines
-    .slice(0, MAX_LINE_COUNT_ABOVE + 1)
-    .findIndex((line) => line.fontSize >= minFontSize);
-  return largeLineIndex > 0 ? findTitleAtTop(lines.slice(largeLineIndex)) : [];
+export function findTitle(lines: TextLine[]): Block {
+  const topLines = getTopLines(lines);
+  const dominantIndex = findDominantLineIndex(topLines);
+  const dominantTitle = dominantIndex > 0 ? findTitleAtTop(topLines.slice(dominantIndex)) : [];
+  return dominantTitle.length > 0 ? dominantTitle : findTitleAtTop(topLines);
 }

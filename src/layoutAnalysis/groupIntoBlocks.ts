@@ -1,8 +1,8 @@
 /** Joins the wrapped lines of a card, bullet or paragraph. */
 import type { Stack } from "./groupIntoStacks";
-import { getLineBreaks, type LineBreak } from "./lineBreak";
+import { getLineBreaks, MAX_WRAP_PITCH, type LineBreak } from "./lineBreak";
 import { getFontSizeRatio, getLineCenterX } from "./lineGeometry";
-import { MAX_WRAP_PITCH, measurePitchLimits, type PitchLimits } from "./measurePitchLimits";
+import { measurePitchLimits, type PitchLimits } from "./measurePitchLimits";
 import { holdsOnlyFields, type TextLine } from "./textLine";
 
 /** The lines of one item. */
@@ -28,7 +28,10 @@ function getTiltAllowance({ upper, lower }: LineBreak): number {
 }
 
 function isWrap(lineBreak: LineBreak, limits: PitchLimits): boolean {
-  const { upper, lower, pitch, textCue, isUpperFull } = lineBreak;
+  const { upper, lower, pitch, textCue, isUpperFull, isNarrow } = lineBreak;
+  if (isNarrow && !lower.hasMark && pitch < limits.onCard) {
+    return true;
+  }
   if (textCue === "newItem") {
     return false;
   }
@@ -71,6 +74,6 @@ function splitStack(stack: Stack, breaks: LineBreak[], limits: PitchLimits): Blo
 /** Returns the blocks of each stack. */
 export function groupIntoBlocks(stacks: Stack[]): Block[][] {
   const breaksByStack = getLineBreaks(stacks);
-  const limits = measurePitchLimits(breaksByStack.flat());
+  const limits = measurePitchLimits(breaksByStack);
   return stacks.map((stack, index) => splitStack(stack, breaksByStack[index], limits));
 }

@@ -1,7 +1,7 @@
 /** Describes the break between two lines of a stack, and what their text says about it. */
 import { isChineseCharacter } from "../board/tokenText";
 import type { Stack } from "./groupIntoStacks";
-import { getLineWidth, getMedianFontSize } from "./lineGeometry";
+import { getLineWidth, getMedianFontSize, getPitch } from "./lineGeometry";
 import { endsMidPhrase, endsSentence, hasProsePunctuation, startsInLowerCase } from "./prose";
 import { holdsOnlyFields, type TextLine } from "./textLine";
 
@@ -10,7 +10,7 @@ export interface LineBreak {
   lower: TextLine;
   /** The distance between the lines, in the font size of the text around them. */
   pitch: number;
-  /** The stack is too narrow for a paragraph, as a card or a label is. */
+  /** The text is too narrow for a paragraph, as a card or a label is. */
   isNarrow: boolean;
   /** The first word of `lower` would not have fitted on `upper`. */
   isUpperFull: boolean;
@@ -20,6 +20,8 @@ export interface LineBreak {
   textCue: "wrap" | "newItem" | null;
 }
 
+/** Lines that are further apart, in font sizes, never belong together. */
+export const MAX_WRAP_PITCH = 2.4;
 /** Allows for a hanging indent and for the space before the word, in font sizes. */
 const FULL_LINE_TOLERANCE = 2;
 /** In font sizes. */
@@ -59,15 +61,34 @@ function getTextCue(upper: TextLine, lower: TextLine, context: TextContext): Lin
   return endsEarly || (endsWithField(upper) && !context.isInParagraph) ? "newItem" : null;
 }
 
+function getLocalFontSize(stack: Stack, upperIndex: number): number {
+  return getMedianFontSize(stack.slice(Math.max(0, upperIndex - 1), upperIndex + 4));
+}
+
+/** Returns, for each line, the width of the widest line that no wide gap separates from it. */
+function getAvailableWidths(stack: Stack): number[] {
+  const groups: TextLine[][] = [];
+  stack.forEach((line, index) => {
+    if (index === 0 || getPitch(stack[index - 1], line) > MAX_WRAP_PITCH) {
+      groups.push([]);
+    }
+    groups[groups.length - 1].push(line);
+  });
+  return groups.flatMap((group) => {
+    const width = Math.max(...group.map(getLineWidth));
+    return group.map(() => width);
+  });
+}
+
 function getStackBreaks(stack: Stack, isCapitalized: boolean): LineBreak[] {
-  const stackWidth = stack.reduce((width, line) => Math.max(width, getLineWidth(line)), 0);
+  const availableWidths = getAvailableWidths(stack);
   const isProse = stack.filter(hasProsePunctuation).length * MAX_LINES_PER_SENTENCE >= stack.length;
   return stack.slice(1).map((lower, index) => {
     const upper = stack[index];
-    const fontSize = getMedianFontSize(stack.slice(Math.max(0, index - 1), index + 4));
-    const freeWidth = stackWidth - getLineWidth(upper) - getFirstWordWidth(lower);
+    const fontSize = getLocalFontSize(stack, index);
+    const freeWidth = availableWidths[index] - getLineWidth(upper) - getFirstWordWidth(lower);
     const isUpperFull = freeWidth < FULL_LINE_TOLERANCE * fontSize;
-    const isNarrow = stackWidth < MIN_PARAGRAPH_WIDTH * fontSize;
+    const isNarrow = availableWidths[index] < MIN_PARAGRAPH_WIDTH * fontSize;
     const isInParagraph = isProse && isUpperFull && !isNarrow;
     return {
       upper,

@@ -1,6 +1,6 @@
 /** The breaks that the text explains show how this board spaces wrapped lines and items. */
 import { getMedian } from "./getMedian";
-import type { LineBreak } from "./lineBreak";
+import { MAX_WRAP_PITCH, type LineBreak } from "./lineBreak";
 
 /** The pitches, in font sizes, below which a break is a wrap. */
 export interface PitchLimits {
@@ -9,15 +9,17 @@ export interface PitchLimits {
   /** For a hanging indent, and for a text cue after a line that had room for more. */
   withWeakCue: number;
   withoutCue: number;
+  /** For narrow text without a mark, whatever its cue. Zero unless the board consists of cards. */
+  onCard: number;
 }
 
-/** Lines that are further apart never belong together. */
-export const MAX_WRAP_PITCH = 2.4;
 /** Divides wrapped lines from list rows when no text on the board reads as a wrap. */
 const DEFAULT_LIMIT = 1.38;
 /** The same for cards, where the wide gaps between them show that closer lines are wrapped. */
 const CARD_LIMIT = 1.8;
-const MIN_CARD_GAP_FRACTION = 0.2;
+const MIN_CARD_GAP_FRACTION = 0.15;
+/** More stacks than a board has columns: the cards are placed freely. */
+const MIN_CARD_WALL_STACK_COUNT = 10;
 
 /** Pitches that differ by this factor are different by design, not by an unsteady hand. */
 const DISTINCT_RATIO = 1.2;
@@ -44,7 +46,9 @@ function getLimitWithoutCue(breaks: LineBreak[], wrapPitch: number | null, itemP
   return Math.min(hasCardSpacing(breaks) ? CARD_LIMIT : DEFAULT_LIMIT, itemPitch / DISTINCT_RATIO);
 }
 
-export function measurePitchLimits(breaks: LineBreak[]): PitchLimits {
+export function measurePitchLimits(breaksByStack: LineBreak[][]): PitchLimits {
+  const breaks = breaksByStack.flat();
+  const isCardBoard = hasCardSpacing(breaks) || breaksByStack.length >= MIN_CARD_WALL_STACK_COUNT;
   const wraps = breaks.filter(
     ({ textCue, pitch }) => textCue === "wrap" && pitch <= MAX_WRAP_PITCH,
   );
@@ -56,6 +60,7 @@ export function measurePitchLimits(breaks: LineBreak[]): PitchLimits {
   return {
     withTextCue: Math.min(MAX_WRAP_PITCH, (wrapPitch ?? 0) * TEXT_CUE_RATIO),
     withWeakCue: Math.min(MAX_WRAP_PITCH, itemPitch / NOTICEABLE_RATIO),
+    onCard: isCardBoard ? DEFAULT_LIMIT : 0,
     withoutCue: Math.min(MAX_WRAP_PITCH, getLimitWithoutCue(breaks, wrapPitch, itemPitch)),
   };
 }

@@ -91,6 +91,10 @@ describe("no title is found", () => {
     ).toBeNull();
   });
 
+  it("in a single large character", () => {
+    expect(findTitle(placeLines(["0"], LARGE), placeLines(TASKS))).toBeNull();
+  });
+
   it("in a row of headings", () => {
     expect(
       findTitle(placeRow(["Sales", "Legal"], 12, { fontSize: 1.4 }), placeLines(TASKS)),

@@ -51,6 +51,26 @@ describe("a line continues the item above it when", () => {
     expect(getTexts(lines)).toEqual(["BOOK VENUE", "ARRANGE CATERING"]);
   });
 
+  it("it fills its own card, although wider text stands further down", () => {
+    const lines = placeBlocks(["BRAND|LOYALTY", "A MUCH WIDER LINE ACROSS THE BOARD"]);
+
+    expect(getTexts(lines)[0]).toBe("BRAND LOYALTY");
+  });
+
+  it("it is close to it on a board of cards, although the line above had room", () => {
+    const lines = placeBlocks(["GO|TO|LISBON IN SPRING", "BOOK|VENUE"]);
+
+    expect(getTexts(lines)[0]).toBe("GO TO LISBON IN SPRING");
+  });
+
+  it("it is close to it on a wall of freely placed cards", () => {
+    const lines = Array.from({ length: 10 }, (_, index) =>
+      placeBlocks(["GO|TO|LISBON NOW"], { x: index * 7, y: 8 + (index % 3) * 2 }),
+    );
+
+    expect(getTexts(...lines)).toEqual(Array(10).fill("GO TO LISBON NOW"));
+  });
+
   it("it hangs under a bullet, a little closer than the next bullet", () => {
     const firstLine = placeLines(["- 和供应商确认交货时间以及"]);
     const hangingLine = placeLines(["运输费用"], { x: 3, y: 9.55 });
