@@ -71,6 +71,8 @@ export function SourceImage({ capture, tokens }: SourceImageProps) {
         <Image
           source={{ uri: image.uri }}
           resizeMode="stretch"
+          // Android otherwise downsamples the file, which blurs the zoomed text.
+          resizeMethod="none"
           onError={() => setUnreadableUri(image.uri)}
           style={getBoxStyle(WHOLE_IMAGE, viewport)}
         />
