@@ -16,3 +16,6 @@ jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () => (props) => p
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
 
 require("react-native-reanimated").setUpTests();
+
+// Reanimated's useScrollOffset needs a view tag, which the preset's ScrollView mock does not return.
+require("react-native").ScrollView.prototype.getScrollableNode.mockReturnValue(1);

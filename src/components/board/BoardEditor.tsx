@@ -42,8 +42,10 @@ export function BoardEditor({ onBack, onReviewText }: BoardEditorProps) {
   }
   const sourceItemId = selection?.isSourceOpen ? selection.itemId : null;
   const isPanelOpen = isWide && sourceItemId !== null;
-  const boardWidth =
-    windowWidth - insets.left - insets.right - (isPanelOpen ? SOURCE_PANEL_WIDTH + gutter : 0);
+  // A list has its own side margins, but columns scroll up to the edge of the board.
+  const panelGap = layout === "kanban" ? spacing.lg : 0;
+  const panelSpace = isPanelOpen ? panelGap + SOURCE_PANEL_WIDTH + gutter : 0;
+  const boardWidth = windowWidth - insets.left - insets.right - panelSpace;
   // On a phone in landscape, the keyboard leaves room for the item only.
   const isHeadingHidden = isShort && Boolean(selection?.caretPosition);
   const reviewText = captureId
@@ -67,7 +69,7 @@ export function BoardEditor({ onBack, onReviewText }: BoardEditorProps) {
             )}
           </SelectionContext>
           {isPanelOpen && (
-            <View style={[styles.panel, { marginRight: gutter }]}>
+            <View style={[styles.panel, { marginLeft: panelGap, marginRight: gutter }]}>
               <SourcePanel itemId={sourceItemId} onClose={actions.closeSource} />
             </View>
           )}

@@ -24,6 +24,11 @@ const KEYBOARD_CLEARANCE = 72;
 /** Anchoring the first visible item would scroll the list when that item is dragged. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+/** Each rendered item delays opening and a layout switch, and a kanban board has several lists. */
+const DRAW_DISTANCE = 120;
+/** Fills the viewport in fewer measuring passes than the default of two items a pass. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 8 };
+
 function renderScrollView(props: ScrollViewProps) {
   return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_CLEARANCE} />;
 }
@@ -81,6 +86,8 @@ export function ItemList({ columnId, variant, getOrigin, contentStyle }: ItemLis
             onPress={() => startEditing(dispatch(addItemAt({ columnId, index: itemIds.length })))}
           />
         }
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_RENDER_OPTIONS}
         renderScrollComponent={renderScrollView}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"

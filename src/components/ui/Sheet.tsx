@@ -1,8 +1,9 @@
+import { useEffect } from "react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, { FadeIn } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
@@ -50,6 +51,13 @@ export function Sheet(props: SheetProps) {
   return null;
 }
 
+/** An `entering` animation hides its view at first, so a field in it could not take focus. */
+function useFadeInStyle() {
+  const opacity = useSharedValue(0);
+  useEffect(() => opacity.set(withTiming(1, { duration: durationsMs.short })), [opacity]);
+  return useAnimatedStyle(() => ({ opacity: opacity.get() }));
+}
+
 function SheetFrame({
   title,
   onClose,
@@ -61,6 +69,7 @@ function SheetFrame({
 }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const fadeIn = useFadeInStyle();
   const insets = useSafeAreaInsets();
   const { isCompact, isShort, gutter } = useWindowLayout();
   const verticalMargin = isShort ? spacing.sm : gutter;
@@ -73,7 +82,7 @@ function SheetFrame({
   const sidePadding = { paddingHorizontal: isCompact ? spacing.lg : spacing.xl };
 
   return (
-    <Animated.View entering={FadeIn.duration(durationsMs.short)} style={styles.backdrop}>
+    <Animated.View style={[styles.backdrop, fadeIn]}>
       <View
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}

@@ -1,11 +1,9 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
 
 import { collapseWhitespace, getExcessLength } from "../../../board/textLength";
 import { Button, Sheet, TextField } from "../../ui";
-import type { TextFieldProps } from "../../ui";
 
 interface NameSheetProps {
   title: string;
@@ -56,9 +54,10 @@ export function NameSheet({
       }
     >
       {/* Uncontrolled, because writing a value back would interrupt pinyin composition. */}
-      <FocusedTextField
+      <TextField
         label={fieldLabel}
         defaultValue={initialName}
+        autoFocus
         selectTextOnFocus
         returnKeyType="done"
         errorMessage={isTooLong ? t("board.nameTooLong", { maxLength }) : undefined}
@@ -68,11 +67,4 @@ export function NameSheet({
       {renderSuggestions?.(typedText === null ? "" : name)}
     </Sheet>
   );
-}
-
-/** `autoFocus` fires while the sheet's entering animation still hides the field. */
-function FocusedTextField(props: TextFieldProps) {
-  const inputRef = useRef<TextInput>(null);
-  useEffect(() => inputRef.current?.focus(), []);
-  return <TextField ref={inputRef} {...props} />;
 }
