@@ -21,7 +21,7 @@ const MAX_SEED_COUNT = 80;
 const MAX_LINES_PER_ORIENTATION = 18;
 const MAX_MEMBER_OFFSET_PX = 1.5;
 /** Looser than membership, because lenses and hanging paper bend an edge. */
-const MAX_SUPPORT_OFFSET_PX = 2.5;
+const MAX_SUPPORT_OFFSET_PX = 3.5;
 const REFIT_COUNT = 2;
 
 function isSegmentOnLine(segment: Segment, line: Line, maxOffsetPx: number): boolean {

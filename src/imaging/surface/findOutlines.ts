@@ -31,7 +31,7 @@ const MIN_SIDE_LENGTH_PX = 50;
 const MIN_AREA_RATIO = 0.1;
 /** Glare, a hand or a note may hide the rest of a side. */
 const MIN_SIDE_COVERAGE = 0.55;
-const MIN_OUTLINE_COVERAGE = 0.75;
+const MIN_OUTLINE_COVERAGE = 0.8;
 /** The cost of a pixel of a side without an edge. A pixel with one gains 1. */
 const GAP_PENALTY = 2;
 /** An edge that continues past a corner belongs to a wall, a door or a grid. A frame's width is free. */

@@ -11,7 +11,7 @@ import { getPixelCenter } from "./pixelIndex";
 
 export type Ink = "dark" | "light";
 
-/** The edge pixels of strokes. */
+/** Points on the edges of strokes. */
 export interface Writing {
   certain: Point[];
   /** Also has print so small that its letters merge, and with it some foliage and blinds. */
@@ -30,6 +30,8 @@ const CELL_SIDE_PX = 12;
 const CERTAIN_CELL_STROKE_COUNT = 3;
 /** About one short word. A wall socket or a marker on the tray has fewer. */
 const MIN_CLUSTER_STROKE_COUNT = 70;
+/** Each outline is tested against every point, so only one stroke pixel in this many is kept. */
+const SAMPLE_INTERVAL = 4;
 
 interface Cell {
   points: Point[];
@@ -102,7 +104,7 @@ function findClusterPoints(allCells: Map<number, Cell>, minStrokeCount: number, 
   return Array.from(cells.keys())
     .map((key) => takeCluster(cells, key, width))
     .filter((points) => points.length >= MIN_CLUSTER_STROKE_COUNT)
-    .flat();
+    .flatMap((points) => points.filter((_point, index) => index % SAMPLE_INTERVAL === 0));
 }
 
 export function findWriting(

@@ -2,7 +2,7 @@
 
 import { blurImage, getPercentileLevel, type GrayImage } from "../grayImage";
 
-const CERTAINLY_LIGHT_LEVEL = 150;
+const CERTAINLY_LIGHT_LEVEL = 130;
 const CERTAINLY_DARK_LEVEL = 55;
 const NEIGHBORHOOD_RADIUS_PX = 4;
 

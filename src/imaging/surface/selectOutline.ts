@@ -10,16 +10,20 @@ import type { Writing } from "./findWriting";
 import { connectPoints, getOffset } from "./line";
 import { getSideContrast, getStripSurfaceFraction, type SideEnds } from "./sideColors";
 
-const MAX_ATTEMPT_COUNT = 40;
+const MAX_ATTEMPT_COUNT = 150;
 /** Two fits of one edge differ by this much. */
 const CORNER_TOLERANCE_PX = 1.5;
 /** Strokes this close to a side are fragments of the frame. */
 const WRITING_TOLERANCE_PX = 4;
-const MIN_CERTAIN_SIDE_COVERAGE = 0.85;
+/** An outline with no writing inside must cover this fraction of the photo. */
+const MIN_BLANK_AREA_RATIO = 0.25;
+const MIN_UNBROKEN_COVERAGE = 0.85;
 /** Less than one letter. */
-const MAX_OUTSIDE_STROKE_COUNT = 12;
+const MAX_OUTSIDE_POINT_COUNT = 3;
 /** A side with less contrast has the same surface on both sides, as a drawn line does. */
 const MAX_DRAWN_CONTRAST = 0.02;
+/** At least two sides of a board have this much. Smudges and uneven light give less. */
+const MIN_BOARD_CONTRAST = 0.045;
 const MIN_CLEAR_CONTRAST = 0.15;
 /** The frame, the tray and an adjoining object take at most the rest of the outer outline. */
 const MIN_INNER_AREA_RATIO = 0.8;
@@ -40,13 +44,22 @@ function countPointsOutside(
     .length;
 }
 
+function hasUnbrokenSides(outline: Outline): boolean {
+  return outline.sides.every((side) => side.supportPx >= MIN_UNBROKEN_COVERAGE * side.lengthPx);
+}
+
 /** An outline with a broken side is doubtful, so it must also keep what may be writing. */
 function keepsWriting(outline: Outline, writing: Writing): boolean {
-  const isCertain = outline.sides.every(
-    (side) => side.supportPx >= MIN_CERTAIN_SIDE_COVERAGE * side.lengthPx,
-  );
-  const points = isCertain ? writing.certain : writing.possible;
-  return countPointsOutside(outline, points, WRITING_TOLERANCE_PX) <= MAX_OUTSIDE_STROKE_COUNT;
+  const points = hasUnbrokenSides(outline) ? writing.certain : writing.possible;
+  return countPointsOutside(outline, points, WRITING_TOLERANCE_PX) <= MAX_OUTSIDE_POINT_COUNT;
+}
+
+/** Letters too thick to count as writing have straight edges, and can form a small outline. */
+function mayBeLargeLetters(outline: Outline, pixels: Pixels, writing: Writing): boolean {
+  const isLarge =
+    getSignedArea(outline.corners) >= MIN_BLANK_AREA_RATIO * pixels.width * pixels.height;
+  const hasWriting = countPointsOutside(outline, writing.possible, 0) < writing.possible.length;
+  return !hasWriting && !(isLarge && hasUnbrokenSides(outline));
 }
 
 /**
@@ -58,9 +71,11 @@ function hasDrawnSide(outline: Outline, pixels: Pixels): boolean {
   const contrasts = outline.sides.map((_side, index) =>
     getSideContrast(pixels, getSideEnds(outline, index)),
   );
-  const drawnCount = contrasts.filter((contrast) => contrast <= MAX_DRAWN_CONTRAST).length;
-  const clearCount = contrasts.filter((contrast) => contrast >= MIN_CLEAR_CONTRAST).length;
-  return drawnCount >= 3 || (drawnCount >= 1 && clearCount >= 2);
+  const [lowest, , secondHighest] = contrasts.sort((first, second) => first - second);
+  return (
+    secondHighest < MIN_BOARD_CONTRAST ||
+    (lowest <= MAX_DRAWN_CONTRAST && secondHighest >= MIN_CLEAR_CONTRAST)
+  );
 }
 
 /** Whether a side of `inner` cuts off only what is not surface: the frame, the tray or a door. */
@@ -98,6 +113,11 @@ export function selectOutline(
 ): Quadrilateral | null {
   const outer = outlines
     .slice(0, MAX_ATTEMPT_COUNT)
-    .find((outline) => !hasDrawnSide(outline, pixels) && keepsWriting(outline, writing));
+    .find(
+      (outline) =>
+        !hasDrawnSide(outline, pixels) &&
+        keepsWriting(outline, writing) &&
+        !mayBeLargeLetters(outline, pixels, writing),
+    );
   return outer ? (findInnerOutline(outer, outlines, pixels, writing) ?? outer).corners : null;
 }
