@@ -22,17 +22,21 @@ export const ILLUMINATION_SIDE_PX = 192;
 
 const STROKE_RADIUS_PX = 3;
 const FILL_RADIUS_PX = 16;
-/** The weight of the median level in a fill, which decides it where no surface is near. */
+/** The level at this percentile stands for the lit surface. */
+const LIT_PERCENTILE = 0.75;
+/** The weight of the lit level in a fill, which decides it where no surface is near. */
 const FILL_PRIOR_WEIGHT = 0.005;
 /** A shadow leaves at least this fraction of the surface's level. Black ink leaves less. */
 const MIN_SHADOW_RATIO = 0.42;
 /** A shadow is at most this saturated after white balance. Pastel sticky notes start near 0.2. */
 const MAX_SHADOW_SATURATION = 0.14;
+/** A warm lamp tints a white board at most this much. A stronger tint is coloured paper. */
+const MAX_LIGHT_SATURATION = 0.36;
 
-/** The red, green and blue of a colour whose luminance is 1. */
+/** A factor each for red, green and blue. */
 type Tint = [number, number, number];
 
-/** Averages the whiter half of the pixels, without the whitest, which may be clipped glare. */
+/** The colour of the whiter pixels, scaled to a luminance of 1. The whitest may be clipped glare. */
 function getSurfaceTint(pixels: Pixels): Tint {
   const { data } = pixels;
   const whiteLevels = new Uint8Array(data.length / 4);
@@ -55,7 +59,7 @@ function getSurfaceTint(pixels: Pixels): Tint {
 
 /** 1 where the pixel shows the surface, lit or in shadow, and 0 elsewhere. */
 function getSurfaceMask(pixels: Pixels, levels: GrayImage, tint: Tint): GrayImage {
-  const minLevel = MIN_SHADOW_RATIO * getPercentileLevel(levels.data, 0.75);
+  const minLevel = MIN_SHADOW_RATIO * getPercentileLevel(levels.data, LIT_PERCENTILE);
   const mask = createGrayImage(levels);
   for (let index = 0; index < mask.data.length; index++) {
     const red = pixels.data[index * 4] / tint[0];
@@ -77,7 +81,7 @@ function fillOutsideMask(levels: GrayImage, mask: GrayImage): GrayImage {
   };
   const sums = blurImage(maskedLevels, FILL_RADIUS_PX).data;
   const weights = blurImage(mask, FILL_RADIUS_PX).data;
-  const priorSum = FILL_PRIOR_WEIGHT * getPercentileLevel(levels.data, 0.75);
+  const priorSum = FILL_PRIOR_WEIGHT * getPercentileLevel(levels.data, LIT_PERCENTILE);
   const data = levels.data.map((level, index) =>
     mask.data[index] === 1
       ? level
@@ -86,38 +90,44 @@ function fillOutsideMask(levels: GrayImage, mask: GrayImage): GrayImage {
   return { ...levels, data };
 }
 
-/** Writes `1 − level × tint`, because the colour dodge blend divides by one minus its source. */
-function createDodgePixels(levels: GrayImage, tint: Tint): Pixels {
+/** Writes `1 − level × divisor`, because the colour dodge blend divides by one minus its source. */
+function createDodgePixels(levels: GrayImage, divisors: Tint): Pixels {
   const data = new Uint8ClampedArray(levels.data.length * 4);
   for (let index = 0; index < levels.data.length; index++) {
-    data[index * 4] = 255 - levels.data[index] * tint[0];
-    data[index * 4 + 1] = 255 - levels.data[index] * tint[1];
-    data[index * 4 + 2] = 255 - levels.data[index] * tint[2];
+    data[index * 4] = 255 - levels.data[index] * divisors[0];
+    data[index * 4 + 1] = 255 - levels.data[index] * divisors[1];
+    data[index * 4 + 2] = 255 - levels.data[index] * divisors[2];
     data[index * 4 + 3] = 255;
   }
   return { width: levels.width, height: levels.height, data: new Uint8Array(data.buffer) };
 }
 
-/** A light surface becomes white. */
-function getLightSurfaceDodgePixels(pixels: Pixels, luminance: GrayImage): Pixels {
-  const levels = erodeImage(dilateImage(luminance, STROKE_RADIUS_PX), STROKE_RADIUS_PX);
-  const tint = getSurfaceTint(pixels);
-  const illumination = fillOutsideMask(levels, getSurfaceMask(pixels, levels, tint));
-  return createDodgePixels(blurImage(illumination, 1), tint);
+function removeStrokes(luminance: GrayImage, isLight: boolean): GrayImage {
+  return isLight
+    ? erodeImage(dilateImage(luminance, STROKE_RADIUS_PX), STROKE_RADIUS_PX)
+    : dilateImage(erodeImage(luminance, STROKE_RADIUS_PX), STROKE_RADIUS_PX);
+}
+
+/** The divisors that make a white surface pure white, and coloured paper bright in its own colour. */
+function getLightSurfaceDivisors(tint: Tint): Tint {
+  const peak = Math.max(...tint);
+  const isColoredPaper = Math.min(...tint) < (1 - MAX_LIGHT_SATURATION) * peak;
+  return isColoredPaper ? [peak, peak, peak] : tint;
 }
 
 /** A dark surface is lifted only to the level of its lit part, since white would hide the chalk. */
-function getDarkSurfaceDodgePixels(luminance: GrayImage): Pixels {
-  const levels = dilateImage(erodeImage(luminance, STROKE_RADIUS_PX), STROKE_RADIUS_PX);
-  const litLevel = Math.max(1, getPercentileLevel(levels.data, 0.75));
-  const data = levels.data.map((level) => 255 * Math.max(MIN_SHADOW_RATIO, level / litLevel));
-  return createDodgePixels(blurImage({ ...levels, data }, 1), [1, 1, 1]);
+function getDarkSurfaceDivisors(illumination: GrayImage): Tint {
+  const divisor = 255 / Math.max(1, getPercentileLevel(illumination.data, LIT_PERCENTILE));
+  return [divisor, divisor, divisor];
 }
 
 /** The image that evens the illumination of `pixels` when blended over them with colour dodge. */
 export function getShadowDodgePixels(pixels: Pixels): Pixels {
   const luminance = convertToGray(pixels);
-  return isLightSurface(luminance)
-    ? getLightSurfaceDodgePixels(pixels, luminance)
-    : getDarkSurfaceDodgePixels(luminance);
+  const isLight = isLightSurface(luminance);
+  const levels = removeStrokes(luminance, isLight);
+  const tint = getSurfaceTint(pixels);
+  const illumination = blurImage(fillOutsideMask(levels, getSurfaceMask(pixels, levels, tint)), 1);
+  const divisors = isLight ? getLightSurfaceDivisors(tint) : getDarkSurfaceDivisors(illumination);
+  return createDodgePixels(illumination, divisors);
 }

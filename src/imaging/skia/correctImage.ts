@@ -17,7 +17,7 @@ import {
 } from "../quadrilateral";
 import { limitSize } from "../size";
 import {
-  createImageFromPixels,
+  createOpaqueImage,
   createRegionShader,
   fillCanvas,
   getImageSize,
@@ -51,7 +51,7 @@ function createShadowRemovalShader(skia: SkiaApi, image: SkImage, region: ImageR
     const dodgePixels = getShadowDodgePixels(
       readSmallRegion(skia, image, region, ILLUMINATION_SIDE_PX),
     );
-    const dodgeImage = track(createImageFromPixels(skia, dodgePixels));
+    const dodgeImage = track(createOpaqueImage(skia, dodgePixels));
     const dodgeRegion = { ...region, corners: scaleCorners(FULL_FRAME, dodgePixels) };
     return skia.Shader.MakeBlend(
       BLEND_COLOR_DODGE,

@@ -7,6 +7,7 @@ import { getRectifyingMatrix } from "../homography";
 import { FULL_FRAME, scaleCorners } from "../quadrilateral";
 import { limitSize } from "../size";
 import {
+  ALPHA_OPAQUE,
   ALPHA_UNPREMULTIPLIED,
   BLEND_SOURCE,
   COLOR_RGBA_8888,
@@ -82,10 +83,10 @@ export function renderPixels(skia: SkiaApi, size: Size, draw: (canvas: SkCanvas)
   });
 }
 
-export function createImageFromPixels(skia: SkiaApi, pixels: Pixels): SkImage {
+export function createOpaqueImage(skia: SkiaApi, pixels: Pixels): SkImage {
   return runWithDisposal((track) => {
     const { width, height } = pixels;
-    const info = { width, height, colorType: COLOR_RGBA_8888, alphaType: ALPHA_UNPREMULTIPLIED };
+    const info = { width, height, colorType: COLOR_RGBA_8888, alphaType: ALPHA_OPAQUE };
     const image = skia.Image.MakeImage(info, track(skia.Data.fromBytes(pixels.data)), width * 4);
     if (!image) {
       throw new Error(`cannot create an image of size ${width}x${height}`);
