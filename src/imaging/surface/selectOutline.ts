@@ -22,8 +22,8 @@ const MIN_UNBROKEN_COVERAGE = 0.85;
 const MAX_OUTSIDE_POINT_COUNT = 3;
 /** A side with less contrast has the same surface on both sides, as a drawn line does. */
 const MAX_DRAWN_CONTRAST = 0.02;
-/** At least two sides of a board have this much. Smudges and uneven light give less. */
-const MIN_BOARD_CONTRAST = 0.045;
+/** Smudges and uneven light give less contrast than this. */
+const MIN_WALL_CONTRAST = 0.045;
 const MIN_CLEAR_CONTRAST = 0.15;
 /** The frame, the tray and an adjoining object take at most the rest of the outer outline. */
 const MIN_INNER_AREA_RATIO = 0.8;
@@ -63,19 +63,16 @@ function mayBeLargeLetters(outline: Outline, pixels: Pixels, writing: Writing): 
 }
 
 /**
- * A drawn rectangle has no contrast on its sides, and a column rule has none although the other
- * sides have plenty. A white board on a white wall may lack it on a side or two, but has little on
- * the others.
+ * A side without contrast is a drawn line. The exception is a white board on a white wall, whose
+ * other sides have more contrast than a drawn rectangle's, but less than on a coloured wall.
  */
 function hasDrawnSide(outline: Outline, pixels: Pixels): boolean {
   const contrasts = outline.sides.map((_side, index) =>
     getSideContrast(pixels, getSideEnds(outline, index)),
   );
   const [lowest, , secondHighest] = contrasts.sort((first, second) => first - second);
-  return (
-    secondHighest < MIN_BOARD_CONTRAST ||
-    (lowest <= MAX_DRAWN_CONTRAST && secondHighest >= MIN_CLEAR_CONTRAST)
-  );
+  const isWhiteOnWhite = secondHighest >= MIN_WALL_CONTRAST && secondHighest < MIN_CLEAR_CONTRAST;
+  return lowest <= MAX_DRAWN_CONTRAST && !isWhiteOnWhite;
 }
 
 /** Whether a side of `inner` cuts off only what is not surface: the frame, the tray or a door. */
