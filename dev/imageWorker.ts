@@ -1,14 +1,12 @@
 // The preview's counterpart of the device's worklet runtime: CanvasKit in a web worker.
 
-import { JsiSkApi } from "@shopify/react-native-skia/lib/module/skia/web";
-import initializeCanvasKit from "canvaskit-wasm/bin/full/canvaskit";
-
 import {
   createImageOperations,
   runOperation,
   type ImageOperations,
   type OperationCall,
 } from "../src/imaging/imageOperations";
+import { loadSkia } from "./loadSkia";
 
 export interface ImageWorkerRequest {
   call: OperationCall;
@@ -21,7 +19,7 @@ export type ImageWorkerResponse = { result: unknown } | { errorMessage: string }
 let operationsPromise: Promise<ImageOperations> | undefined;
 
 async function loadOperations(wasmUrl: string): Promise<ImageOperations> {
-  return createImageOperations(JsiSkApi(await initializeCanvasKit({ locateFile: () => wasmUrl })));
+  return createImageOperations(await loadSkia({ locateFile: () => wasmUrl }));
 }
 
 async function getResponse({ call, wasmUrl }: ImageWorkerRequest): Promise<ImageWorkerResponse> {

@@ -1,7 +1,7 @@
+import { loadSkia } from "../../dev/loadSkia";
 import { createSkiaImageProcessor } from "../../src/imaging/createSkiaImageProcessor";
 import { createImageOperations, runOperation } from "../../src/imaging/imageOperations";
 import type { ImageProcessor } from "../../src/types";
-import { loadSkia } from "./loadSkia";
 
 /** Runs the image routines on CanvasKit, on the calling thread. */
 export async function createNodeImageProcessor(): Promise<ImageProcessor> {
