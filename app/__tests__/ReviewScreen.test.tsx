@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { FULL_FRAME } from "../../src/imaging/quadrilateral";
 import { StorageFullError } from "../../src/types";
@@ -102,6 +103,20 @@ describe("selection", () => {
     fireEvent(screen.getByLabelText("Word text"), "submitEditing");
 
     expect(screen.getByLabelText("Word text")).toHaveDisplayValue("the");
+  });
+});
+
+describe("keyboard", () => {
+  const getDefaultState = useKeyboardState.getMockImplementation();
+  afterEach(() => useKeyboardState.mockImplementation(getDefaultState));
+
+  it("gives the panel to the list while the keyboard is up", async () => {
+    useKeyboardState.mockImplementation((select) => select({ isVisible: true, height: 340 }));
+    await renderReview();
+
+    await editToken("rnarkers", "markers");
+
+    expect(screen.queryByRole("switch", { name: "Low confidence only" })).toBeNull();
   });
 });
 

@@ -2,6 +2,7 @@ import { getButton, getSheet, openApp } from "./support/app";
 import {
   continueToReview,
   dragCorner,
+  dragWithoutFling,
   editToken,
   getCornerHandle,
   getPagePoint,
@@ -84,10 +85,9 @@ test("the live result follows Full photo and a rotation", async ({ page }) => {
 
 test("the contrast slider sets the stored contrast", async ({ page }) => {
   const slider = page.getByRole("slider", { name: "Contrast" });
-  const touch = await startTouch(page, await getCenter(slider));
+  const end = await getPagePoint(slider, { x: 1.05, y: 0.5 });
 
-  await touch.moveTo(await getPagePoint(slider, { x: 1.05, y: 0.5 }));
-  await touch.release();
+  await dragWithoutFling(page, await getCenter(slider), end);
   await continueToReview(page);
 
   expect(await readUnfinishedCapture(page)).toMatchObject({ contrast: 100 });

@@ -1,6 +1,7 @@
 import { getButton, getSheet, openApp } from "./support/app";
 import {
   chooseLayout,
+  dragWithoutFling,
   editToken,
   getPagePoint,
   getReviewImage,
@@ -14,7 +15,7 @@ import {
   waitForTokens,
 } from "./support/captureFlow";
 import { expect, test } from "./support/test";
-import { dragByTouch, getCenter } from "./support/touch";
+import { getCenter } from "./support/touch";
 
 async function pinchOpen(page, center, startDistance, endDistance) {
   const session = await page.context().newCDPSession(page);
@@ -57,12 +58,22 @@ test.describe("with fixed tokens", () => {
 
     await pinchOpen(page, focus, 100, 240);
     const zoomedBox = await getReviewImage(page).boundingBox();
-    await dragByTouch(page, focus, { x: focus.x + 60, y: focus.y });
+    await dragWithoutFling(page, focus, { x: focus.x + 60, y: focus.y });
     await tapTokenBox(page, "the");
 
     expect(zoomedBox.width).toBeGreaterThan(width * 1.5);
     expect((await getReviewImage(page).boundingBox()).x).toBeGreaterThan(zoomedBox.x);
     await expect(getTokenField(page)).toHaveValue("the");
+  });
+
+  test("a zoomed image pans to the box of a tapped row", async ({ page }) => {
+    await getButton(page, "Zoom in").tap();
+    await getButton(page, "Zoom in").tap();
+    await expect(getTokenBoxes(page, "low")).not.toBeInViewport({ ratio: 1 });
+
+    await getTokenButton(page, "rnarkers").tap();
+
+    await expect(getTokenBoxes(page, "low")).toBeInViewport({ ratio: 0.99 });
   });
 
   test("an edited token stays in the filtered list", async ({ page }) => {

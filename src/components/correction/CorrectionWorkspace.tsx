@@ -45,8 +45,10 @@ export function CorrectionWorkspace({
   );
 
   async function resetCorrection() {
-    const isLight = (await isSurfaceLight()) ?? capture.removeShadows;
+    // The default of `removeShadows` needs a look at the pixels, so it follows the other values.
+    const isLight = draft.correction.removeShadows;
     draft.update(getDefaultCorrection({ corners: capture.detectedCorners, isLight }));
+    draft.update({ removeShadows: (await isSurfaceLight()) ?? isLight });
   }
 
   const stage = (

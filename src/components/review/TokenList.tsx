@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
-import { useEffect, useRef } from "react";
+import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useMeasuredSize } from "../../hooks/useMeasuredSize";
@@ -10,23 +10,15 @@ import type { ReviewRow } from "./reviewRows";
 import { TokenEditor } from "./TokenEditor";
 import { TokenRow } from "./TokenRow";
 import type { CorrectedImage } from "./useCorrectedImage";
+import { useRowReveal } from "./useRowReveal";
 import type { TokenSelection } from "./useTokenSelection";
 
-/** The editor's height at the default text size. Its row is not yet measured when it is selected. */
-const EDITOR_HEIGHT = 124;
-
-/** Scrolls only when the row is not wholly in view, so a tapped row stays under the finger. */
-function revealRow(list: FlashListRef<ReviewRow>, index: number, listHeight: number): void {
-  const layout = list.getLayout(index);
-  if (layout === undefined) {
-    return;
-  }
-  const top = layout.y - list.getAbsoluteLastScrollOffset();
-  const freeHeight = listHeight - Math.max(layout.height, EDITOR_HEIGHT);
-  if (top < 0 || top > freeHeight) {
-    void list.scrollToIndex({ index, viewOffset: -Math.max(0, freeHeight / 2) });
-  }
-}
+/**
+ * FlashList estimates a row that is added after its first layout from the rows it has measured, and
+ * any earlier row as 200 points. Loading these first makes the offset of a distant row accurate.
+ */
+const FIRST_BATCH_ROW_COUNT = 40;
+const DRAW_DISTANCE = 100;
 
 interface TokenListProps {
   rows: ReviewRow[];
@@ -37,15 +29,13 @@ interface TokenListProps {
 export function TokenList({ rows, image, selection }: TokenListProps) {
   const listRef = useRef<FlashListRef<ReviewRow>>(null);
   const [listSize, handleLayout] = useMeasuredSize();
-  const listHeight = listSize?.height;
+  const [hasLoaded, setHasLoaded] = useState(false);
   const selectedIndex = rows.findIndex((row) => row.key === selection.selectedId);
-
-  // The height changes when the keyboard opens, which keeps the field above it.
-  useEffect(() => {
-    if (listRef.current !== null && selectedIndex >= 0 && listHeight !== undefined) {
-      revealRow(listRef.current, selectedIndex, listHeight);
-    }
-  }, [selectedIndex, listHeight]);
+  const revealHandlers = useRowReveal(listRef, selectedIndex, listSize?.height);
+  const loadedRows = useMemo(
+    () => (hasLoaded ? rows : rows.slice(0, FIRST_BATCH_ROW_COUNT)),
+    [hasLoaded, rows],
+  );
 
   function renderRow({ item: row }: ListRenderItemInfo<ReviewRow>) {
     if (row.type === "line") {
@@ -62,21 +52,23 @@ export function TokenList({ rows, image, selection }: TokenListProps) {
     <View style={styles.list} onLayout={handleLayout}>
       <FlashList
         ref={listRef}
-        data={rows}
+        data={loadedRows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
-        getItemType={getRowType}
+        getItemType={(row) => (row.key === selection.selectedId ? "editor" : row.type)}
+        drawDistance={DRAW_DISTANCE}
+        onLoad={() => setHasLoaded(true)}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
+        {...revealHandlers}
       />
     </View>
   );
 }
 
 const getRowKey = (row: ReviewRow) => row.key;
-const getRowType = (row: ReviewRow) => row.type;
 
 const styles = StyleSheet.create({
   list: { flex: 1, marginBottom: spacing.xs },
