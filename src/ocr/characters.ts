@@ -15,3 +15,8 @@ export function getLanguage(text: string): TokenLanguage {
   if (HAN_CHARACTER.test(text)) return "zh";
   return /[A-Za-z]/.test(text) ? "en" : "unknown";
 }
+
+/** Whether `text` has no letter, digit or Chinese character. */
+export function isSymbolic(text: string): boolean {
+  return !/[A-Za-z\d]/.test(text) && !HAN_CHARACTER.test(text);
+}

@@ -4,10 +4,10 @@ import type { SegmentReading } from "./readSegment";
 
 const MIN_CHARACTER_PROBABILITY = 0.9;
 /** What the recognizer makes of a drawn box, empty or ticked. */
-const BOX_READING = /[^\u3400-\u9fff]|[口囗区]/;
+const BOX_READING = /[^A-Z\d\u3400-\u9fff]|[OVX口囗区]/;
 
 /**
- * A dense Chinese character before a space can have the outline of a ticked box. The recognizer
+ * A character such as D or 餐 before a space can have the outline of a box. The recognizer
  * sees each checkbox together with its line, and a confident character in its place overrules it.
  */
 export function confirmCheckbox({ segment, characters }: SegmentReading): SegmentReading {

@@ -11,7 +11,8 @@ function correctDate(date: string): string {
 function correctZero(word: string): string {
   return word
     .replace(/^(@?)0(?=[A-Za-z]{3,}\W*$)/, "$1O")
-    .replace(/^(@?[A-Za-z]+)0(?=[a-z]+\W*$)/, "$1o");
+    .replace(/^(@?[A-Za-z]+)0(?=[a-z]+\W*$)/, "$1o")
+    .replace(/^(@?[A-Za-z]+)0(?=[A-Z]+\W*$)/, "$1O");
 }
 
 /** No English word starts with l and one of these consonants, as "ldeas" and "lnvite" do. */

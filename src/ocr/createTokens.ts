@@ -1,31 +1,17 @@
 /** Turns the fragments of an image into its tokens, and decides which of them start excluded. */
 import type { Box, RecognizedToken, Size } from "../types";
-import { getLanguage } from "./characters";
+import { getLanguage, isSymbolic } from "./characters";
 import type { Fragment } from "./createFragment";
 import { joinFragments } from "./joinFragments";
 import { removeDuplicates } from "./removeDuplicates";
+import { getResidueThreshold } from "./residue";
 import { restoreCapitals } from "./restoreCapitals";
 import { sortByReadingOrder } from "./sortByReadingOrder";
-import { clampValue, getQuantile } from "./statistics";
+import { clampValue } from "./statistics";
 import { getImageBounds, isLevel, type TextRegion } from "./textRegion";
 
-/** Erased marker leaves less than this fraction of the contrast of the image's strong ink. */
-const MAX_RESIDUE_RATIO = 0.22;
-/** Text is residue below this contrast even when the image has no stronger ink, */
-const MIN_INK_CONTRAST = 0.11;
-/** and is never residue above this one. */
-const MAX_RESIDUE_CONTRAST = 0.17;
 /** Drawings and textures are read with less than this mean probability. */
 const MIN_TEXT_CONFIDENCE = 0.5;
-
-function getResidueThreshold(fragments: Fragment[]): number {
-  const legible = fragments.filter(({ confidence }) => confidence >= 0.8);
-  const inkContrast = getQuantile(
-    legible.map(({ contrast }) => contrast),
-    0.9,
-  );
-  return clampValue(MAX_RESIDUE_RATIO * inkContrast, MIN_INK_CONTRAST, MAX_RESIDUE_CONTRAST);
-}
 
 /** The box keeps the height of the text, so a tilted word does not appear to be in a larger font. */
 function getTokenBox(region: TextRegion, imageSize: Size): Box {
@@ -40,17 +26,28 @@ function getTokenBox(region: TextRegion, imageSize: Size): Box {
   };
 }
 
-export function createTokens(fragments: Fragment[], imageSize: Size): RecognizedToken[] {
+function hasText({ words }: Fragment): boolean {
+  return words.some(({ text }) => !isSymbolic(text));
+}
+
+/** A fragment that is faint, illegible or only symbols is excluded. With two faults it is dropped. */
+function selectLines(fragments: Fragment[]): { included: Fragment[]; excluded: Fragment[] } {
   const residueThreshold = getResidueThreshold(fragments);
   const isInk = ({ contrast }: Fragment) => contrast >= residueThreshold;
   const isLegible = ({ confidence }: Fragment) => confidence >= MIN_TEXT_CONFIDENCE;
-  const included = fragments.filter((fragment) => isInk(fragment) && isLegible(fragment));
-  const excluded = fragments.filter((fragment) => isInk(fragment) !== isLegible(fragment));
+  const sound = fragments.filter((fragment) => isInk(fragment) && isLegible(fragment));
+  const doubtful = fragments.filter((fragment) => isInk(fragment) !== isLegible(fragment));
+  const lines = joinFragments(removeDuplicates(sound));
+  return {
+    included: restoreCapitals(lines.filter(hasText)),
+    excluded: [...doubtful.filter(hasText), ...lines.filter((line) => !hasText(line))],
+  };
+}
+
+export function createTokens(fragments: Fragment[], imageSize: Size): RecognizedToken[] {
+  const { included, excluded } = selectLines(fragments);
   // Excluded lines come last, where they cannot close the gutter between two columns.
-  const includedLines = sortByReadingOrder(
-    restoreCapitals(joinFragments(removeDuplicates(included))),
-  );
-  const lines = [...includedLines, ...sortByReadingOrder(excluded)];
+  const lines = [...sortByReadingOrder(included), ...sortByReadingOrder(excluded)];
   return lines.flatMap(({ words }, lineIndex) =>
     words.map(({ text, region, confidence, hasLeadingSpace }) => ({
       text,
@@ -59,7 +56,7 @@ export function createTokens(fragments: Fragment[], imageSize: Size): Recognized
       language: getLanguage(text),
       lineIndex,
       hasLeadingSpace,
-      included: lineIndex < includedLines.length,
+      included: lineIndex < included.length,
     })),
   );
 }

@@ -9,6 +9,8 @@ import { getRecognizerInputSize, type InferenceModels } from "./inferenceModels"
 import { getMean, getSum } from "./statistics";
 import { isLevel, type TextRegion } from "./textRegion";
 
+/** A squarer region is one character, which shows no direction. */
+const MIN_LINE_ASPECT_RATIO = 1.3;
 const SAMPLE_COUNT = 4;
 const MAX_SAMPLE_ASPECT_RATIO = 5;
 /** Inverted text is not read this confidently, so the opposite direction need not be tried. */
@@ -46,7 +48,7 @@ export async function detectOrientation(
     return getMean(scores);
   }
 
-  const lines = regions.filter(({ width, height }) => width > 1.3 * height);
+  const lines = regions.filter(({ width, height }) => width > MIN_LINE_ASPECT_RATIO * height);
   const levelLines = lines.filter(isLevel);
   const verticalLines = lines.filter((line) => !isLevel(line));
   if (getTotalLength(verticalLines) > getTotalLength(levelLines)) {

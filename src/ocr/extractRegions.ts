@@ -92,7 +92,8 @@ export function extractRegions(probabilityMap: GrayMap, imageSize: Size): TextRe
     x: imageSize.width / probabilityMap.width,
     y: imageSize.height / probabilityMap.height,
   };
-  const cores = findComponents(findRuns(probabilityMap, PIXEL_THRESHOLD))
+  const thresholds = new Int16Array(probabilityMap.width).fill(PIXEL_THRESHOLD);
+  const cores = findComponents(findRuns(probabilityMap, thresholds))
     .filter((core) => core.area >= MIN_CORE_AREA_PX)
     .filter((core) => getMeanProbability(probabilityMap, core) >= MIN_MEAN_PROBABILITY);
   const rectangles = cores.map((core) => fitRectangle(core, scale));

@@ -14,17 +14,16 @@ export interface Component extends Bounds {
   area: number;
 }
 
-/** Returns the runs of pixels whose value is above `threshold`, in row order. */
-export function findRuns({ data, width, height }: GrayMap, threshold: number): Run[] {
+/** Returns the runs of pixels whose value is above their column's threshold, in row order. */
+export function findRuns({ data, width, height }: GrayMap, thresholds: Int16Array): Run[] {
   const runs: Run[] = [];
   for (let y = 0; y < height; y++) {
-    const rowStart = y * width;
-    const rowEnd = rowStart + width;
-    for (let index = rowStart; index < rowEnd; index++) {
-      if (data[index] <= threshold) continue;
-      const left = index - rowStart;
-      while (index < rowEnd && data[index] > threshold) index++;
-      runs.push({ y, left, right: index - rowStart });
+    const row = data.subarray(y * width, (y + 1) * width);
+    for (let x = 0; x < width; x++) {
+      if (row[x] <= thresholds[x]) continue;
+      const left = x;
+      while (x < width && row[x] > thresholds[x]) x++;
+      runs.push({ y, left, right: x });
     }
   }
   return runs;
@@ -41,15 +40,17 @@ function findRoot(parents: Int32Array, index: number): number {
 
 /** Returns a union-find forest in which runs that touch, also diagonally, share a root. */
 function linkRuns(runs: Run[]): Int32Array {
-  const parents = Int32Array.from(runs, (_, index) => index);
-  let firstAboveIndex = 0;
-  runs.forEach(({ y, left, right }, index) => {
-    const isBefore = (run: Run) => run.y < y - 1 || (run.y < y && run.right < left);
-    while (isBefore(runs[firstAboveIndex])) firstAboveIndex++;
-    for (let above = firstAboveIndex; runs[above].y < y && runs[above].left <= right; above++) {
+  const parents = new Int32Array(runs.length);
+  let firstAbove = 0;
+  for (let index = 0; index < runs.length; index++) {
+    const { y, left, right } = runs[index];
+    parents[index] = index;
+    while (runs[firstAbove].y < y - 1) firstAbove++;
+    while (runs[firstAbove].y < y && runs[firstAbove].right < left) firstAbove++;
+    for (let above = firstAbove; runs[above].y < y && runs[above].left <= right; above++) {
       parents[findRoot(parents, index)] = findRoot(parents, above);
     }
-  });
+  }
   return parents;
 }
 

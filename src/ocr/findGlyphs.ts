@@ -5,9 +5,13 @@ import { BAND_HEIGHT_PX, type LineStrip } from "./lineStrip";
 
 const MIN_AREA_PX = 6;
 /** No character has a longer horizontal stroke. */
-const MAX_STROKE_LENGTH_PX = 1.5 * BAND_HEIGHT_PX;
+const MAX_STROKE_LENGTH_PX = 1.7 * BAND_HEIGHT_PX;
 const MAX_RULE_THICKNESS_PX = 0.2 * BAND_HEIGHT_PX;
 const MIN_VERTICAL_RULE_LENGTH_PX = 1.2 * BAND_HEIGHT_PX;
+const MIN_STRAY_STROKE_LENGTH_PX = 0.75 * BAND_HEIGHT_PX;
+/** The detector leaves about this much room at each end of a line. */
+const BAND_PADDING_PX = 0.25 * BAND_HEIGHT_PX;
+const MAX_OVERSHOOT_PX = 5;
 /** Ink whose center is farther from the middle of the band belongs to another line. */
 const MAX_CENTER_OFFSET_PX = 0.45 * BAND_HEIGHT_PX;
 
@@ -25,17 +29,35 @@ function isRule(component: Component): boolean {
   return isVertical || isHorizontal;
 }
 
-/** Beside the detected line, ink that leaves the strip is a drawing, a frame or a note's edge. */
-function belongsToLine(component: Component, { band, pixels }: LineStrip): boolean {
-  if (Math.abs(getCenterY(component) - getCenterY(band)) > MAX_CENTER_OFFSET_PX) return false;
-  const inset = BAND_HEIGHT_PX / 4;
-  if (component.right > band.left + inset && component.left < band.right - inset) return true;
+/** Beside the detected line, such ink is a rule, a drawing, a frame or the edge of a note. */
+function isStrayInk(component: Component, { band, pixels }: LineStrip): boolean {
+  const width = getWidth(component);
+  const height = getHeight(component);
+  const leavesBand = component.top < band.top || component.bottom > band.bottom;
+  const isStroke = leavesBand && height >= MIN_STRAY_STROKE_LENGTH_PX && width <= height / 3;
   const isCutAtSide =
     (component.left === 0 && band.left > 0) ||
     (component.right === pixels.width && band.right < pixels.width);
-  const leavesBand = component.top < band.top || component.bottom > band.bottom;
-  const isStroke = leavesBand && getHeight(component) >= 3 * inset && getWidth(component) <= inset;
-  return !isCutAtSide && !isStroke && component.top > 0 && component.bottom < pixels.height;
+  // The tick of a checkbox may leave the strip at the top.
+  const isCutAtTop = component.top === 0 && width < height / 2;
+  return isStroke || isCutAtSide || isCutAtTop || component.bottom === pixels.height;
+}
+
+function belongsToLine(component: Component, strip: LineStrip): boolean {
+  const { band } = strip;
+  if (Math.abs(getCenterY(component) - getCenterY(band)) > MAX_CENTER_OFFSET_PX) return false;
+  const isDetected =
+    component.right > band.left + BAND_PADDING_PX && component.left < band.right - BAND_PADDING_PX;
+  return isDetected || !isStrayInk(component, strip);
+}
+
+/** A tilted underline or a neighbouring line can connect glyphs to ink that is not theirs. */
+function cutAtBand(component: Component, band: Bounds): Component[] {
+  const top = band.top - MAX_OVERSHOOT_PX;
+  const bottom = band.bottom + MAX_OVERSHOOT_PX;
+  const leavesBand = component.top < top || component.bottom > bottom;
+  if (!leavesBand || getWidth(component) <= MAX_STROKE_LENGTH_PX) return [component];
+  return findComponents(component.runs.filter(({ y }) => y >= top && y < bottom));
 }
 
 function uniteComponents(first: Component, second: Component): Component {
@@ -47,6 +69,7 @@ function uniteComponents(first: Component, second: Component): Component {
 export function findGlyphs(strip: LineStrip, inkRuns: Run[]): Glyph[] {
   const strokeRuns = inkRuns.filter((run) => run.right - run.left <= MAX_STROKE_LENGTH_PX);
   const components = findComponents(strokeRuns)
+    .flatMap((component) => cutAtBand(component, strip.band))
     .filter((component) => component.area >= MIN_AREA_PX && !isRule(component))
     .filter((component) => belongsToLine(component, strip))
     .sort((first, second) => first.left - second.left);
@@ -65,10 +88,10 @@ export function findGlyphs(strip: LineStrip, inkRuns: Run[]): Glyph[] {
 /** The bounds of `glyphs`, without strokes that run on into the line above or below. */
 export function getInkBounds(glyphs: Glyph[], band: Bounds): Bounds {
   const bounds = uniteBounds(glyphs);
-  const overshoot = Math.round(0.1 * BAND_HEIGHT_PX);
+
   return {
     ...bounds,
-    top: Math.max(bounds.top, band.top - overshoot),
-    bottom: Math.min(bounds.bottom, band.bottom + overshoot),
+    top: Math.max(bounds.top, band.top - MAX_OVERSHOOT_PX),
+    bottom: Math.min(bounds.bottom, band.bottom + MAX_OVERSHOOT_PX),
   };
 }

@@ -11,10 +11,10 @@ import {
 
 /** Every line is resampled to this height, so the ink analysis works at one scale. */
 export const BAND_HEIGHT_PX = 48;
-// Margins are in line heights. The left one holds a bullet or a checkbox that was not detected.
-const LEFT_MARGIN = 2.2;
+// Margins are in line heights. They hold a bullet or a checkbox that was not detected.
+const LEFT_MARGIN = 3;
 const RIGHT_MARGIN = 0.8;
-const VERTICAL_MARGIN = 0.2;
+const VERTICAL_MARGIN = 0.375;
 /** A longer line is compressed, which bounds the time and memory that it takes. */
 const MAX_STRIP_WIDTH_PX = 3200;
 

@@ -12,9 +12,18 @@ const OPENING_BRACKET = /^[[【［]/;
 const MARK_READING = /^[[【［](?:[xX×α√✓vV/]?[\]】］]?|[xX×]?[1lIJ|])$/;
 const CHECKED_READING = /[xX×√✓]/;
 
+// Lengths are in heights of the opening bracket.
+const MAX_HEIGHT_DIFFERENCE = 0.2;
+const MAX_BRACKET_WIDTH = 0.55;
+const MIN_FUSED_MARK_WIDTH = 0.85;
+const MAX_MARK_WIDTH = 2;
+
 function isClosingBracket(glyph: Glyph, opening: Glyph): boolean {
   const height = getHeight(opening);
-  return Math.abs(getHeight(glyph) - height) <= 0.2 * height && getWidth(glyph) <= 0.55 * height;
+  return (
+    Math.abs(getHeight(glyph) - height) <= MAX_HEIGHT_DIFFERENCE * height &&
+    getWidth(glyph) <= MAX_BRACKET_WIDTH * height
+  );
 }
 
 /** Returns how many glyphs the mark has. Blur can fuse the x with either bracket or with both. */
@@ -25,9 +34,11 @@ function countMarkGlyphs(glyphs: Glyph[]): number {
     .slice(0, 4)
     .findIndex(
       (glyph, index) =>
-        index > 0 && glyph.right - opening.left <= 2 * height && isClosingBracket(glyph, opening),
+        index > 0 &&
+        glyph.right - opening.left <= MAX_MARK_WIDTH * height &&
+        isClosingBracket(glyph, opening),
     );
-  if (getWidth(opening) > 0.85 * height) return 1;
+  if (getWidth(opening) > MIN_FUSED_MARK_WIDTH * height) return 1;
   return closingIndex > 0 ? closingIndex + 1 : Math.min(2, glyphs.length);
 }
 

@@ -1,14 +1,21 @@
 /** Runs the recognizer on a tight crop of a segment. */
 import { getHeight, getWidth, type Bounds } from "./bounds";
-import { decodeSteps, type DecodedCharacter } from "./decodeSteps";
+import { decodeSteps, getMeanProbability, type DecodedCharacter } from "./decodeSteps";
 import { isCheckbox } from "./detectMark";
 import { getRecognizerInputSize, type InferenceModels } from "./inferenceModels";
 import { cropStrip, type LineStrip } from "./lineStrip";
+import { MIN_INK_CONTRAST } from "./residue";
 import type { Segment } from "./segmentStrip";
 
+import { getSum } from "./statistics";
+
+/** A reading with a lower mean probability is tried again at other widths. */
+const MIN_FINAL_PROBABILITY = 0.95;
+/** Handwriting is often much wider or narrower than the print that the model knows best. */
+const RETRY_STRETCHES = [0.8, 1.35];
 // Margins are in ink heights. A smaller vertical one enlarges the text, which is slower to read.
-const VERTICAL_MARGIN = 0.2;
-const SIDE_MARGIN = 0.25;
+const CROP_VERTICAL_MARGIN = 0.24;
+const CROP_SIDE_MARGIN = 0.25;
 
 export interface SegmentReading {
   segment: Segment;
@@ -17,8 +24,8 @@ export interface SegmentReading {
 
 /** The crop leaves out a bullet or a dash, but holds a checkbox for `confirmCheckbox`. */
 function getCropBounds({ pixels }: LineStrip, { inkBounds, mark }: Segment): Bounds {
-  const sideMarginPx = Math.round(SIDE_MARGIN * getHeight(inkBounds));
-  const verticalMarginPx = Math.round(VERTICAL_MARGIN * getHeight(inkBounds));
+  const sideMarginPx = Math.round(CROP_SIDE_MARGIN * getHeight(inkBounds));
+  const verticalMarginPx = Math.round(CROP_VERTICAL_MARGIN * getHeight(inkBounds));
   const left =
     mark && isCheckbox(mark)
       ? mark.bounds.left - sideMarginPx
@@ -31,13 +38,35 @@ function getCropBounds({ pixels }: LineStrip, { inkBounds, mark }: Segment): Bou
   };
 }
 
+async function readCrop(
+  models: InferenceModels,
+  strip: LineStrip,
+  crop: Bounds,
+  stretch: number,
+): Promise<DecodedCharacter[]> {
+  const inputSize = getRecognizerInputSize((stretch * getWidth(crop)) / getHeight(crop));
+  const steps = await models.runRecognizer(cropStrip(strip, crop), inputSize);
+  return decodeSteps(steps, crop.left, crop.right);
+}
+
+/** The expected number of correct characters less that of wrong ones. */
+function scoreReading(characters: DecodedCharacter[]): number {
+  return getSum(characters.map(({ probability }) => 2 * probability - 1));
+}
+
 export async function readSegment(
   models: InferenceModels,
   strip: LineStrip,
   segment: Segment,
 ): Promise<SegmentReading> {
   const crop = getCropBounds(strip, segment);
-  const inputSize = getRecognizerInputSize(getWidth(crop) / getHeight(crop));
-  const steps = await models.runRecognizer(cropStrip(strip, crop), inputSize);
-  return { segment, characters: decodeSteps(steps, crop.left, crop.right) };
+  let characters = await readCrop(models, strip, crop, 1);
+  const isDoubtful = getMeanProbability(characters) < MIN_FINAL_PROBABILITY;
+  if (isDoubtful && segment.contrast >= MIN_INK_CONTRAST) {
+    for (const stretch of RETRY_STRETCHES) {
+      const candidate = await readCrop(models, strip, crop, stretch);
+      if (scoreReading(candidate) > scoreReading(characters)) characters = candidate;
+    }
+  }
+  return { segment, characters };
 }

@@ -5,6 +5,7 @@
 import type { Fragment, PlacedWord } from "./createFragment";
 
 const MAX_DOUBTFUL_CONFIDENCE = 0.95;
+const MAX_HANDWRITING_CONFIDENCE = 0.9;
 const MIXED_CASE = /[a-z][A-Z]|[A-Z]{2}[a-z]/;
 const MIN_MIXED_WORD_RATIO = 0.06;
 /** Of the letters after each word's first. Ordinary text stays near 0. */
@@ -16,8 +17,9 @@ function isDoubtful(word: PlacedWord): boolean {
   return word.confidence < MAX_DOUBTFUL_CONFIDENCE;
 }
 
-function hasInnerCapital(word: PlacedWord): boolean {
-  return /.[A-Z]/.test(word.text);
+/** A confident line without an inner capital is ordinary text, whatever the rest of the image is. */
+function mayBeInCapitals({ words, confidence }: Fragment): boolean {
+  return confidence < MAX_HANDWRITING_CONFIDENCE || words.some(({ text }) => /.[A-Z]/.test(text));
 }
 
 function countMatches(text: string, pattern: RegExp): number {
@@ -42,7 +44,7 @@ function capitalizeWord(word: PlacedWord): PlacedWord {
 export function restoreCapitals(lines: Fragment[]): Fragment[] {
   const isImageInCapitals = isInBlockCapitals(lines.flatMap(({ words }) => words));
   return lines.map((line) =>
-    (isImageInCapitals && line.words.some(hasInnerCapital)) || isInBlockCapitals(line.words)
+    (isImageInCapitals && mayBeInCapitals(line)) || isInBlockCapitals(line.words)
       ? { ...line, words: line.words.map(capitalizeWord) }
       : line,
   );

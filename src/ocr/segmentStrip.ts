@@ -16,6 +16,10 @@ const MAX_UNDETECTED_GAP = 0.8;
 const MIN_DIVIDER_DEPTH = 0.12;
 /** A smaller change, in levels, may be noise. */
 const MIN_EDGE_CHANGE = 18;
+/** Where a divider is looked for, as fractions of the band's height. */
+const DIVIDER_ROWS = [0.15, 0.5, 0.85];
+/** Glare fades only a part of a line, so its stronger columns give its contrast. */
+const CONTRAST_QUANTILE = 0.85;
 /** Keeps the blurred edge of a glyph out of the gap beside it. */
 const GLYPH_BLUR_PX = 4;
 
@@ -25,7 +29,7 @@ export interface Segment {
   /** The glyphs after the mark. */
   glyphs: Glyph[];
   inkBounds: Bounds;
-  /** How much darker than the surface the ink is, from 0 to 1. */
+  /** How strongly the ink differs from the surface, from 0 to 1. */
   contrast: number;
   /** Whether a rule or an edge lies to the left. */
   hasLeadingDivider: boolean;
@@ -44,7 +48,7 @@ function hasEdge({ data, width }: Pixels, row: Run, minChange: number): boolean 
 /** A rule or the side of a note crosses the whole band between columns `left` and `right`. */
 function hasDivider({ pixels, band }: LineStrip, ink: Ink, left: number, right: number): boolean {
   const minChange = Math.max(MIN_EDGE_CHANGE, MIN_DIVIDER_DEPTH * ink.depth);
-  return [0.15, 0.5, 0.85].every((fraction) => {
+  return DIVIDER_ROWS.every((fraction) => {
     const y = Math.round(band.top + fraction * BAND_HEIGHT_PX);
     return hasEdge(pixels, { y, left, right }, minChange);
   });
@@ -59,10 +63,10 @@ function dropDistantGlyphs(glyphs: Glyph[], band: Bounds): Glyph[] {
   let start = glyphs.findIndex(isDetected);
   let end = start + detectedGlyphs.length;
   while (end < glyphs.length && glyphs[end].left - glyphs[end - 1].right <= maxGap) end++;
-  const startsWithMark = (index: number) => detectMark(glyphs[index], glyphs.slice(index + 1, end));
-  while (start > 0 && !startsWithMark(start)) {
+
+  while (start > 0 && !detectMark(glyphs, start)) {
     const isNear = glyphs[start].left - glyphs[start - 1].right <= maxGap;
-    if (!isNear && !startsWithMark(start - 1)) break;
+    if (!isNear && !detectMark(glyphs, start - 1)) break;
     start--;
   }
   return glyphs.slice(start, end);
@@ -86,7 +90,7 @@ export function segmentStrip(strip: LineStrip): Segment[] {
   const glyphs = dropDistantGlyphs(findGlyphs(strip, ink.runs), strip.band);
   const segments: Segment[] = [];
   for (let start = 0; start < glyphs.length;) {
-    const mark = detectMark(glyphs[start], glyphs.slice(start + 1));
+    const mark = detectMark(glyphs, start);
     const textStart = mark ? start + 1 : start;
     const end = findSegmentEnd(strip, ink, glyphs, textStart);
     const textGlyphs = glyphs.slice(textStart, end);
@@ -95,7 +99,10 @@ export function segmentStrip(strip: LineStrip): Segment[] {
       mark: mark && { ...mark, glyph: glyphs[start] },
       glyphs: textGlyphs,
       inkBounds,
-      contrast: getQuantile(ink.contrasts.subarray(inkBounds.left, inkBounds.right), 0.85),
+      contrast: getQuantile(
+        ink.contrasts.subarray(inkBounds.left, inkBounds.right),
+        CONTRAST_QUANTILE,
+      ),
       hasLeadingDivider: hasDivider(strip, ink, glyphs[start - 1]?.right ?? 0, glyphs[start].left),
     });
     start = end;

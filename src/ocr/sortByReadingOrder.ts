@@ -2,7 +2,7 @@
  * Orders lines from top to bottom, except that rows which share a vertical gutter are read column
  * by column. A title above the columns therefore comes first.
  */
-import { getCenterX, getCenterY, type Bounds } from "./bounds";
+import { getCenterX, getCenterY, uniteBounds, type Bounds } from "./bounds";
 import { getQuantile } from "./statistics";
 import { getRegionOffset, isLevel, type TextRegion } from "./textRegion";
 
@@ -23,18 +23,29 @@ function splitAtGaps<Item extends Bounds>(blocks: Item[], axis: "x" | "y"): Item
   return groups;
 }
 
-function hasGutter(blocks: Bounds[]): boolean {
-  return splitAtGaps(blocks, "x").length > 1;
+function getColumns(blocks: Bounds[]): Bounds[] {
+  return splitAtGaps(blocks, "x").map(uniteBounds);
+}
+
+/** A section is one row, or consecutive rows that a gutter runs through from the first one on. */
+function splitSections<Item extends Bounds>(blocks: Item[]): Item[][] {
+  const sections: Item[][] = [];
+  let columns: Bounds[] = [];
+  for (const row of splitAtGaps(blocks, "y")) {
+    const extendedColumns = getColumns([...columns, ...row]);
+    if (columns.length > 1 && extendedColumns.length > 1) {
+      sections[sections.length - 1].push(...row);
+      columns = extendedColumns;
+    } else {
+      sections.push(row);
+      columns = getColumns(row);
+    }
+  }
+  return sections;
 }
 
 function sortBlocks<Item extends Bounds>(blocks: Item[]): Item[] {
-  const sections: Item[][] = [];
-  for (const row of splitAtGaps(blocks, "y")) {
-    const section = sections[sections.length - 1];
-    if (section && hasGutter(section) && hasGutter([...section, ...row])) section.push(...row);
-    else sections.push(row);
-  }
-  return sections.flatMap((section) => {
+  return splitSections(blocks).flatMap((section) => {
     const columns = splitAtGaps(section, "x");
     return columns.length > 1
       ? columns.flatMap(sortBlocks)

@@ -3,7 +3,7 @@
  * the spaces, so they are decided from its space probability together with the gaps in the ink.
  */
 import type { Bounds } from "./bounds";
-import { isChineseText, isHanCharacter } from "./characters";
+import { isChineseText, isHanCharacter, isSymbolic } from "./characters";
 import type { DecodedCharacter } from "./decodeSteps";
 import { getQuantile } from "./statistics";
 
@@ -29,10 +29,12 @@ const MIN_LATIN_SPACE = 0.03;
 /** How much wider a Latin space must be for each factor of 10 by which it is less probable. */
 const SPACE_PER_DECADE = 0.08;
 const CERTAIN_SPACE_PROBABILITY = 0.8;
-const MAX_LETTER_GAP = 0.15;
+const MAX_LETTER_GAP = 0.25;
+const LETTER_GAP_QUANTILE = 0.4;
 
 const NO_SPACE_AFTER = /[@＠(（“\u3001-\u303f\uff01-\uff60]/;
 const NO_SPACE_BEFORE = /[,.;:!?%)”’\u3001-\u303f\uff01-\uff1f]/;
+const CLAUSE_END = /[，。、：；！？]/;
 const OWNER_SIGN = /^[@＠]/;
 
 /** Returns the widest gap whose middle lies between two character centers. */
@@ -61,8 +63,9 @@ function startsWord(word: Word, character: string): boolean {
   const previous = word.text[word.text.length - 1];
   if (OWNER_SIGN.test(character)) return isChineseText(previous);
   if (OWNER_SIGN.test(previous)) return false;
+  if (CLAUSE_END.test(previous) && isHanCharacter(character)) return true;
   const isScriptChange = isChineseText(previous) !== isChineseText(character);
-  return isScriptChange && /[A-Za-z0-9\u3400-\u9fff]/.test(character);
+  return isScriptChange && !isSymbolic(character);
 }
 
 /** `glyphs` and `fontSize` are in the unit of the characters' positions. */
@@ -75,7 +78,7 @@ export function splitWords(
     .slice(1)
     .map((character, index) => findGap(glyphs, characters[index].x, character.x));
   const gapWidths = gaps.map(({ left, right }) => (right - left) / fontSize);
-  const letterGap = Math.min(MAX_LETTER_GAP, getQuantile(gapWidths, 0.4));
+  const letterGap = Math.min(MAX_LETTER_GAP, getQuantile(gapWidths, LETTER_GAP_QUANTILE));
 
   const words: Word[] = [];
   characters.forEach((character, index) => {

@@ -1,9 +1,6 @@
 import type { Point, Quadrilateral, Size } from "../types";
 import { getCenterX, getCenterY, getHeight, getWidth, uniteBounds, type Bounds } from "./bounds";
 
-/** Half the steepest slope at which two regions can still be parts of one line. */
-const MAX_SLOPE = 0.2;
-
 /** A rotated rectangle in image pixels. `width` runs along the text. */
 export interface TextRegion extends Size {
   center: Point;
@@ -88,6 +85,7 @@ export function getGap(first: TextRegion, second: TextRegion): Point {
 
 /** A cheap test that rules out most pairs of regions before an exact one. */
 export function isVerticallyNear(first: TextRegion, second: TextRegion): boolean {
-  const reach = first.height + second.height + (first.width + second.width) * MAX_SLOPE;
-  return Math.abs(first.center.y - second.center.y) < reach;
+  const slope = Math.abs(first.angle) + Math.abs(second.angle);
+  const drift = slope * Math.abs(first.center.x - second.center.x);
+  return Math.abs(first.center.y - second.center.y) < (first.height + second.height) / 2 + drift;
 }
