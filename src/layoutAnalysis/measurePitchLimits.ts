@@ -14,7 +14,7 @@ export interface PitchLimits {
 }
 
 /** Divides wrapped lines from list rows when no text on the board reads as a wrap. */
-const DEFAULT_LIMIT = 1.38;
+const DEFAULT_LIMIT = 1.42;
 /** The same for cards, where the wide gaps between them show that closer lines are wrapped. */
 const CARD_LIMIT = 1.8;
 const MIN_CARD_GAP_FRACTION = 0.15;
