@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import { createElement } from "react";
 
 import { App } from "../app/App";
+import "./chineseFonts.css";
 import { createPreviewServices } from "./createPreviewServices";
 import { preventScrollAfterLongPress } from "./preventScrollAfterLongPress";
 import { applyScenarios } from "./scenarios";
