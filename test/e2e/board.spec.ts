@@ -186,6 +186,15 @@ test.describe("with 1,000 items", () => {
     expect(await page.getByTestId("board-item").count()).toBeLessThan(40);
   });
 
+  test("Return keeps adding items past the bottom of the viewport", async ({ page }) => {
+    const newTexts = Array.from({ length: 12 }, (_, index) => `New ${index}`);
+    await getButton(page, "Task 7.").tap();
+    await page.keyboard.type(["", ...newTexts].join("\n"), { delay: 20 });
+
+    await expect(getItemField(page)).toBeInViewport();
+    await expectTexts(page).toEqual(expect.arrayContaining(newTexts));
+  });
+
   test("holding an item at the bottom edge scrolls the list", async ({ page }) => {
     const start = await getCenter(getItem(page, "Task 0.").getByTestId("drag-handle"));
     const touch = await startTouch(page, start);

@@ -23,8 +23,9 @@ export function BoardHeading({ layout, onReviewText }: BoardHeadingProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showUndoToast } = useEditorActions();
-  const { isCompact, isShort, gutter } = useWindowLayout();
+  const { isCompact, isWide, isShort, gutter } = useWindowLayout();
   const columnCount = useAppSelector((state) => selectColumns(state).length);
+  const isStacked = isCompact || !(isWide || isShort);
   const paddingVertical = isCompact || isShort ? spacing.md : spacing.lg + spacing.xs;
 
   function switchLayout(nextLayout: BoardLayout) {
@@ -41,7 +42,7 @@ export function BoardHeading({ layout, onReviewText }: BoardHeadingProps) {
         <BoardTitle />
         {!isShort && <BoardSummaryText layout={layout} />}
       </View>
-      <View style={[styles.controls, isCompact && styles.fill]}>
+      <View style={[styles.controls, isStacked && styles.stackedControls]}>
         {onReviewText && !isCompact && (
           <Button
             label={t("board.reviewText")}
@@ -76,5 +77,6 @@ const styles = StyleSheet.create({
   },
   titleBlock: { flexGrow: 1, flexShrink: 1, flexBasis: 220 },
   controls: { flexDirection: "row", alignItems: "center", flexShrink: 1, gap: spacing.sm },
+  stackedControls: { width: "100%", flexDirection: "row-reverse", justifyContent: "space-between" },
   fill: { width: "100%" },
 });
