@@ -11,7 +11,7 @@ import {
   getPitch,
   omitLines,
 } from "./lineGeometry";
-import { getReadingLength, hasProsePunctuation } from "./prose";
+import { hasProsePunctuation } from "./prose";
 import { isStatusWord } from "./statusWords";
 import { getBlockText, holdsOnlyFields, type TextLine } from "./textLine";
 
@@ -28,6 +28,7 @@ const MARK_WIDTH_RANGE = { min: 0.3, max: 2 };
 /** The lines of one title differ in font size by at most this factor. */
 const MAX_TITLE_FONT_SIZE_RATIO = 1.25;
 const MAX_TITLE_PITCH = 1.8;
+const MAX_CLOSE_PITCH = 1.4;
 const MAX_TITLE_LINE_COUNT = 3;
 /** The number of small lines, such as a logo or a date, that may stand above a large title. */
 const MAX_LINE_COUNT_ABOVE = 5;
@@ -104,6 +105,19 @@ function findLoneTopLine(lines: TextLine[]): Block {
   return title ? [title] : [];
 }
 
+function isInTitleFont(line: TextLine, next: TextLine, body: TextLine[]): boolean {
+  return (
+    getPitch(line, next) <= MAX_TITLE_PITCH &&
+    getFontSizeRatio(line, next) <= MAX_TITLE_FONT_SIZE_RATIO &&
+    isLargerThanBody(next, body)
+  );
+}
+
+/** A line between the title and the headings is no card, whatever size its handwriting has. */
+function isCloseAboveHeadings(line: TextLine, next: TextLine, body: TextLine[]): boolean {
+  return getPitch(line, next) <= MAX_CLOSE_PITCH && isAboveHeadings(next, body);
+}
+
 /** Returns the further lines of a title that starts with `line`. */
 function findContinuation(line: TextLine, body: TextLine[], maxLineCount: number): Block {
   const next = body.find((other) => other.centerY > line.centerY && getOverlap(line, other) > 0);
@@ -112,9 +126,7 @@ function findContinuation(line: TextLine, body: TextLine[], maxLineCount: number
   }
   const rest = omitLines(body, [next]);
   const isContinuation =
-    getPitch(line, next) <= MAX_TITLE_PITCH &&
-    getFontSizeRatio(line, next) <= MAX_TITLE_FONT_SIZE_RATIO &&
-    isLargerThanBody(next, rest) &&
+    (isInTitleFont(line, next, rest) || isCloseAboveHeadings(line, next, rest)) &&
     findLoneTopLine(body)[0] === next;
   return isContinuation ? [next, ...findContinuation(next, rest, maxLineCount - 1)] : [];
 }
@@ -139,8 +151,8 @@ function findTitleAtTop(lines: TextLine[]): Block {
   const titleLines = [...topLines, ...findContinuation(line, body, MAX_TITLE_LINE_COUNT - 1)];
   const isTitle = isLargerThanBody(line, omitLines(body, titleLines)) || isPlainTitle(line, body);
   const text = getBlockText(titleLines);
-  // A single large letter or digit is usually a misread drawing.
-  const hasTitleLength = getReadingLength(text) > 1 && text.length <= MAX_LENGTHS.title;
+  // A single large character is usually a misread drawing.
+  const hasTitleLength = text.length > 1 && text.length <= MAX_LENGTHS.title;
   return isTitle && hasTitleLength ? titleLines : [];
 }
 

@@ -31,6 +31,8 @@ const CHECKED_BOX_PATTERNS = [
 
 const EMPTY_BOX_PATTERNS = [
   /^\[ ?[-_.·口]? ?\]/,
+  // The closing bracket was read twice, once as a vertical stroke.
+  /^\[ ?[1lI|] ?\]/,
   /^\( ?\)/,
   /^[☐□▢◻⬜❏❑]\ufe0f?/,
   // The recognizer reads an empty box as 口, which also starts words such as 口头.

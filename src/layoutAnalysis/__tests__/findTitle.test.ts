@@ -47,6 +47,20 @@ describe("a title", () => {
     expect(findTitle(title, placeLines(TASKS))).toBe("Monthly planning meeting");
   });
 
+  it("continues on a close, smaller line above the headings", () => {
+    const firstLine = placeLines(["Monthly planning"], { y: 1, fontSize: 1.6 });
+    const secondLine = placeLines(["meeting"], { y: 2.5 });
+
+    const title = findTitle(
+      firstLine,
+      secondLine,
+      placeRow(["To do", "Done"], 12),
+      placeLines(TASKS),
+    );
+
+    expect(title).toBe("Monthly planning meeting");
+  });
+
   it("includes a date on its row", () => {
     const date = placeLines(["3/4"], { x: 30, y: 4 });
 
