@@ -5,6 +5,9 @@ import { getMean } from "./statistics";
 const BLANK = 0;
 const SPACES = [0x20, 0x3000];
 
+/** Sharp print is read with a higher mean probability than this. */
+export const MIN_CONFIDENT_PROBABILITY = 0.95;
+
 export interface DecodedCharacter {
   text: string;
   probability: number;
@@ -42,4 +45,8 @@ export function decodeSteps(steps: CtcSteps, left: number, right: number): Decod
 
 export function getMeanProbability(characters: DecodedCharacter[]): number {
   return getMean(characters.map(({ probability }) => probability));
+}
+
+export function isDoubtfulReading(characters: DecodedCharacter[]): boolean {
+  return getMeanProbability(characters) < MIN_CONFIDENT_PROBABILITY;
 }

@@ -8,8 +8,10 @@ import type { Mark } from "./detectMark";
 import type { Glyph } from "./findGlyphs";
 
 const OPENING_BRACKET = /^[[【［]/;
-/** What the recognizer makes of the whole mark. "[1]" and "[a]" are text. */
+/** What the recognizer makes of the whole mark. "[2]" and "[a]" are text. */
 const MARK_READING = /^[[【［](?:[xX×α√✓vV/]?[\]】］]?|[xX×]?[1lIJ|])$/;
+/** One bracket of an empty pair is sometimes read twice. A real "[1]" has three glyphs. */
+const DOUBLED_BRACKET_READING = /^\[[1lI|]\]$/;
 const CHECKED_READING = /[xX×√✓]/;
 
 // Lengths are in heights of the opening bracket.
@@ -51,7 +53,8 @@ export function readBracketMark(characters: DecodedCharacter[], glyphs: Glyph[])
     .filter(({ x }) => x < (bounds.right + nextLeft) / 2)
     .map(({ text }) => text)
     .join("");
-  if (!MARK_READING.test(reading)) return undefined;
+  const isMisreadPair = DOUBLED_BRACKET_READING.test(reading) && markGlyphs.length === 2;
+  if (!MARK_READING.test(reading) && !isMisreadPair) return undefined;
   const isChecked = markGlyphs.length > 2 || CHECKED_READING.test(reading);
   return { text: isChecked ? "[x]" : "[ ]", bounds, confidence: characters[0].probability };
 }

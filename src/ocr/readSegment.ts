@@ -1,6 +1,6 @@
 /** Runs the recognizer on a tight crop of a segment. */
 import { getHeight, getWidth, type Bounds } from "./bounds";
-import { decodeSteps, getMeanProbability, type DecodedCharacter } from "./decodeSteps";
+import { decodeSteps, isDoubtfulReading, type DecodedCharacter } from "./decodeSteps";
 import { isCheckbox } from "./detectMark";
 import { getRecognizerInputSize, type InferenceModels } from "./inferenceModels";
 import { cropStrip, type LineStrip } from "./lineStrip";
@@ -9,9 +9,7 @@ import type { Segment } from "./segmentStrip";
 
 import { getSum } from "./statistics";
 
-/** A reading with a lower mean probability is tried again at other widths. */
-const MIN_FINAL_PROBABILITY = 0.95;
-/** Handwriting is often much wider or narrower than the print that the model knows best. */
+/** A doubtful line is tried again at these widths, since handwriting is often wide or narrow. */
 const RETRY_STRETCHES = [0.8, 1.35];
 // Margins are in ink heights. A smaller vertical one enlarges the text, which is slower to read.
 const CROP_VERTICAL_MARGIN = 0.24;
@@ -61,8 +59,8 @@ export async function readSegment(
 ): Promise<SegmentReading> {
   const crop = getCropBounds(strip, segment);
   let characters = await readCrop(models, strip, crop, 1);
-  const isDoubtful = getMeanProbability(characters) < MIN_FINAL_PROBABILITY;
-  if (isDoubtful && segment.contrast >= MIN_INK_CONTRAST) {
+
+  if (isDoubtfulReading(characters) && segment.contrast >= MIN_INK_CONTRAST) {
     for (const stretch of RETRY_STRETCHES) {
       const candidate = await readCrop(models, strip, crop, stretch);
       if (scoreReading(candidate) > scoreReading(characters)) characters = candidate;

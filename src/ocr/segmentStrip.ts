@@ -1,8 +1,8 @@
 /** Splits a strip where its ink shows a column gap, a rule or the edge of a sticky note. */
-import type { Pixels } from "../types";
+
 import { getHeight, type Bounds } from "./bounds";
 import { detectMark, type Mark } from "./detectMark";
-import type { Run } from "./findComponents";
+import { hasDivider, hasPaperChange, type Gap } from "./dividers";
 import { findGlyphs, getInkBounds, type Glyph } from "./findGlyphs";
 import { findInk, type Ink } from "./findInk";
 import { BAND_HEIGHT_PX, type LineStrip } from "./lineStrip";
@@ -11,17 +11,10 @@ import { getQuantile } from "./statistics";
 // Gaps are in ink heights.
 const MIN_SPLIT_GAP = 1.25;
 const MIN_DIVIDED_GAP = 0.5;
+const MIN_PAPER_CHANGE_GAP = 0.15;
 const MAX_UNDETECTED_GAP = 0.8;
-/** The change of level in a gap, as a fraction of the ink's depth, that shows a rule or an edge. */
-const MIN_DIVIDER_DEPTH = 0.12;
-/** A smaller change, in levels, may be noise. */
-const MIN_EDGE_CHANGE = 18;
-/** Where a divider is looked for, as fractions of the band's height. */
-const DIVIDER_ROWS = [0.15, 0.5, 0.85];
 /** Glare fades only a part of a line, so its stronger columns give its contrast. */
 const CONTRAST_QUANTILE = 0.85;
-/** Keeps the blurred edge of a glyph out of the gap beside it. */
-const GLYPH_BLUR_PX = 4;
 
 /** A stretch of a line that is read in one run of the recognizer. Positions are in strip pixels. */
 export interface Segment {
@@ -33,25 +26,6 @@ export interface Segment {
   contrast: number;
   /** Whether a rule or an edge lies to the left. */
   hasLeadingDivider: boolean;
-}
-
-/** An edge changes the colour within a few columns, which a shadow or glare does not. */
-function hasEdge({ data, width }: Pixels, row: Run, minChange: number): boolean {
-  const step = 4 * GLYPH_BLUR_PX;
-  const end = 4 * (row.y * width + row.right) - 2 * step;
-  for (let index = 4 * (row.y * width + row.left) + step; index < end; index++) {
-    if (Math.abs(data[index + step] - data[index]) >= minChange) return true;
-  }
-  return false;
-}
-
-/** A rule or the side of a note crosses the whole band between columns `left` and `right`. */
-function hasDivider({ pixels, band }: LineStrip, ink: Ink, left: number, right: number): boolean {
-  const minChange = Math.max(MIN_EDGE_CHANGE, MIN_DIVIDER_DEPTH * ink.depth);
-  return DIVIDER_ROWS.every((fraction) => {
-    const y = Math.round(band.top + fraction * BAND_HEIGHT_PX);
-    return hasEdge(pixels, { y, left, right }, minChange);
-  });
 }
 
 /** Drops ink beside the detected line, unless it continues the text or is its list mark. */
@@ -72,15 +46,20 @@ function dropDistantGlyphs(glyphs: Glyph[], band: Bounds): Glyph[] {
   return glyphs.slice(start, end);
 }
 
+function getLeadingGap(glyphs: Glyph[], index: number): Gap {
+  return { left: glyphs[index - 1]?.right ?? 0, right: glyphs[index].left };
+}
+
 function findSegmentEnd(strip: LineStrip, ink: Ink, glyphs: Glyph[], start: number): number {
   const inkHeight = Math.max(getHeight(getInkBounds(glyphs, strip.band)), BAND_HEIGHT_PX / 2);
   for (let index = start + 1; index < glyphs.length; index++) {
-    const left = glyphs[index - 1].right;
-    const right = glyphs[index].left;
-    const gap = (right - left) / inkHeight;
-    if (gap >= MIN_SPLIT_GAP || (gap >= MIN_DIVIDED_GAP && hasDivider(strip, ink, left, right))) {
-      return index;
-    }
+    const gap = getLeadingGap(glyphs, index);
+    const gapWidth = (gap.right - gap.left) / inkHeight;
+    const isBoundary =
+      gapWidth >= MIN_SPLIT_GAP ||
+      (gapWidth >= MIN_DIVIDED_GAP && hasDivider(strip, gap, ink.depth)) ||
+      (gapWidth >= MIN_PAPER_CHANGE_GAP && hasPaperChange(strip, gap));
+    if (isBoundary) return index;
   }
   return glyphs.length;
 }
@@ -95,6 +74,7 @@ export function segmentStrip(strip: LineStrip): Segment[] {
     const end = findSegmentEnd(strip, ink, glyphs, textStart);
     const textGlyphs = glyphs.slice(textStart, end);
     const inkBounds = getInkBounds(textGlyphs, strip.band);
+    const leadingGap = getLeadingGap(glyphs, start);
     segments.push({
       mark: mark && { ...mark, glyph: glyphs[start] },
       glyphs: textGlyphs,
@@ -103,7 +83,8 @@ export function segmentStrip(strip: LineStrip): Segment[] {
         ink.contrasts.subarray(inkBounds.left, inkBounds.right),
         CONTRAST_QUANTILE,
       ),
-      hasLeadingDivider: hasDivider(strip, ink, glyphs[start - 1]?.right ?? 0, glyphs[start].left),
+      hasLeadingDivider:
+        hasDivider(strip, leadingGap, ink.depth) || hasPaperChange(strip, leadingGap),
     });
     start = end;
   }

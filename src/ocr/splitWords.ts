@@ -4,7 +4,8 @@
  */
 import type { Bounds } from "./bounds";
 import { isChineseText, isHanCharacter, isSymbolic } from "./characters";
-import type { DecodedCharacter } from "./decodeSteps";
+import { isDoubtfulReading, type DecodedCharacter } from "./decodeSteps";
+import type { Gap } from "./dividers";
 import { getQuantile } from "./statistics";
 
 export interface Word {
@@ -12,12 +13,6 @@ export interface Word {
   /** The probability of the least probable character. */
   confidence: number;
   hasLeadingSpace: boolean;
-  left: number;
-  right: number;
-}
-
-/** The blank columns between two characters. */
-interface Gap {
   left: number;
   right: number;
 }
@@ -30,6 +25,8 @@ const MIN_LATIN_SPACE = 0.03;
 const SPACE_PER_DECADE = 0.08;
 const CERTAIN_SPACE_PROBABILITY = 0.8;
 const MAX_LETTER_GAP = 0.25;
+/** A doubtful line is usually handwritten, with uneven gaps between its letters. */
+const HANDWRITING_GAP_SPREAD = 0.08;
 const LETTER_GAP_QUANTILE = 0.4;
 
 const NO_SPACE_AFTER = /[@＠(（“\u3001-\u303f\uff01-\uff60]/;
@@ -78,7 +75,9 @@ export function splitWords(
     .slice(1)
     .map((character, index) => findGap(glyphs, characters[index].x, character.x));
   const gapWidths = gaps.map(({ left, right }) => (right - left) / fontSize);
-  const letterGap = Math.min(MAX_LETTER_GAP, getQuantile(gapWidths, LETTER_GAP_QUANTILE));
+  const letterGap =
+    Math.min(MAX_LETTER_GAP, getQuantile(gapWidths, LETTER_GAP_QUANTILE)) +
+    (isDoubtfulReading(characters) ? HANDWRITING_GAP_SPREAD : 0);
 
   const words: Word[] = [];
   characters.forEach((character, index) => {

@@ -34,6 +34,12 @@ describe("typed checkboxes", () => {
     expect(getTexts(fragment)).toEqual(["[ ]", "Buy"]);
   });
 
+  it("removes a bracket that was also read as a 1", () => {
+    const reading = { 93: "[", 120: "1", 127: "]", ...WORD_READING };
+
+    expect(getTexts(readFragment([...BRACKETS, ...WORD], reading))).toEqual(["[ ]", "Buy"]);
+  });
+
   it("restores an x that was dropped", () => {
     const reading = { 93: "[", 127: "]", ...WORD_READING };
 

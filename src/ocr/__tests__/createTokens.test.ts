@@ -114,6 +114,12 @@ describe("block capitals", () => {
     ]);
   });
 
+  it("sets a doubtful lowercase word in capitals on a board of capitals", () => {
+    const board = buildFragment("GATHER VOLUNTEERS FOR THE MONTHLY PLANNING MEETING", 0, 0);
+
+    expect(getLines([board, buildFragment("Doing", 0, 40, DOUBTFUL)])[1]).toBe("DOING");
+  });
+
   it("leaves confident words of mixed case", () => {
     expect(getLines([buildFragment("iOS macOS APIs", 0, 0)])).toEqual(["iOS macOS APIs"]);
   });

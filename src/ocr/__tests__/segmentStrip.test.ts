@@ -109,6 +109,17 @@ describe("splitting", () => {
     expect(segments.map(({ hasLeadingDivider }) => hasLeadingDivider)).toEqual([false, true]);
   });
 
+  it("splits where notes of two colours touch", () => {
+    const strip = drawStrip([...WORD, ...createLetters(274, 4)], 144, 370);
+    const { data, width } = strip.pixels;
+    // Halving blue makes the left note yellow, and halving green makes the right one pink.
+    for (let index = 0; index < data.length / 4; index++) {
+      data[index * 4 + (index % width < 269 ? 2 : 1)] /= 2;
+    }
+
+    expect(segmentStrip(strip).map(({ inkBounds }) => inkBounds.left)).toEqual([150, 274]);
+  });
+
   it("splits where a sticky note begins", () => {
     const note = createPatch(280, 0, 150, STRIP_HEIGHT_PX, 190);
 
