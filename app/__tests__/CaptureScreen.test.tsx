@@ -131,6 +131,18 @@ describe("camera", () => {
   });
 });
 
+it("lists a photo in History when the user leaves during its import", async () => {
+  const { photoPicker } = renderCapture(buildPermission("denied"));
+  let finishReading;
+  photoPicker.readPhoto = () => new Promise((resolve) => (finishReading = resolve));
+  await pressButton("Choose Photo");
+  await pressButton("Back");
+
+  await act(async () => finishReading(Uint8Array.of(1)));
+
+  expect(await screen.findByRole("button", { name: /^Resume/ })).toBeOnTheScreen();
+});
+
 it.each([
   ["This file is empty", new PhotoError("empty", "")],
   ["This photo is incomplete", new PhotoError("truncated", "")],

@@ -4,11 +4,12 @@ import { useEffect, useRef, useState } from "react";
 import { importCapture } from "../store/capture/importCapture";
 import { getWriteFailure } from "../store/capture/writeFailure";
 import type { WriteFailure } from "../store/capture/writeFailure";
+import { loadHistory, selectHistory } from "../store/history/historySlice";
 import { PhotoError } from "../types";
 import type { PhotoErrorReason, PhotoFile } from "../types";
 import { useExclusiveTask } from "./useExclusiveTask";
 import { useServices } from "./useServices";
-import { useAppDispatch } from "./useStore";
+import { useAppDispatch, useAppStore } from "./useStore";
 
 export type ImportFailure = PhotoErrorReason | WriteFailure | "denied";
 
@@ -25,6 +26,7 @@ export interface PhotoImport {
 /** Saves a photo as a new capture. `onImported` is skipped when the user has left the screen. */
 export function usePhotoImport(onImported: (captureId: string) => void): PhotoImport {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { photoPicker } = useServices();
   const { runTask } = useExclusiveTask();
   const [isImporting, setIsImporting] = useState(false);
@@ -45,6 +47,9 @@ export function usePhotoImport(onImported: (captureId: string) => void): PhotoIm
       const captureId = await dispatch(importCapture(photo));
       if (isFocusedRef.current) {
         onImported(captureId);
+      } else {
+        // History regained the focus, and loaded its rows, before this capture was saved.
+        void dispatch(loadHistory(selectHistory(store.getState()).searchText));
       }
     } catch (error) {
       setFailure(getImportFailure(error));

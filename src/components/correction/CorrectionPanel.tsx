@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -24,9 +25,19 @@ export function CorrectionPanel({ draft, previewImage }: CorrectionPanelProps) {
   const isDense = isCompact || isShort;
   const hasTwoColumns = !isDense && !isSideBySide;
   const { removeShadows, monochrome, contrast } = draft.correction;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const hasInvalidCorners = draft.cornerValidity !== "valid";
+
+  // The reason why Continue is disabled appears at the top, in place of the result.
+  useEffect(() => {
+    if (hasInvalidCorners) {
+      scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [hasInvalidCorners]);
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       contentContainerStyle={[
         isDense ? styles.denseContent : styles.content,
         hasTwoColumns && styles.twoColumns,

@@ -16,7 +16,7 @@ interface LayoutOptionProps {
 export function LayoutOption({ layout, lineCount, onPress }: LayoutOptionProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isCompact } = useWindowLayout();
+  const { isCompact, isShort } = useWindowLayout();
   const name = t(`common.layouts.${layout}`);
   const summary = t(`review.layout.lineCounts.${layout}`, {
     count: lineCount,
@@ -30,9 +30,11 @@ export function LayoutOption({ layout, lineCount, onPress }: LayoutOptionProps) 
       onPress={onPress}
       style={[styles.option, isCompact ? styles.row : styles.fill]}
     >
+      {!isShort && (
       <View aria-hidden style={[styles.picture, isCompact && styles.compactPicture]}>
         <LayoutIllustration layout={layout} />
       </View>
+      )}
       <View style={isCompact && styles.fill}>
         <Text variant="labelLarge">{name}</Text>
         <Text variant="caption" color="textMuted">

@@ -6,7 +6,7 @@ import { FullResolutionImage } from "../capture/FullResolutionImage";
 import type { CorrectedImage } from "./useCorrectedImage";
 
 const CROP_HEIGHT = 48;
-const MAX_CROP_WIDTH = 168;
+const MAX_CROP_WIDTH = 136;
 const MIN_CROP_WIDTH = 72;
 /** The surroundings shown on each side of the box. */
 const CROP_PADDING = 6;
