@@ -10,9 +10,9 @@ import { changeAppState, layOutStage, pressButton } from "../../test/support/scr
 const mockTakePicture = jest.fn();
 
 jest.mock("expo-camera", () => {
-  const { createPermissionHook } = require("expo");
-  const { useImperativeHandle } = require("react");
-  const { View } = require("react-native");
+  const { createPermissionHook } = jest.requireActual("expo");
+  const { useImperativeHandle } = jest.requireActual("react");
+  const { View } = jest.requireActual("react-native");
   const camera = { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() };
   return {
     Camera: camera,

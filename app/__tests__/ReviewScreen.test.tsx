@@ -73,7 +73,8 @@ describe("selection", () => {
     await renderReview("done", { captureOverrides: { corners: FULL_FRAME } });
     await layOutStage({ width: 832, height: 632 });
 
-    await act(async () => fireGestureHandler(getByGestureTestId("image-tap"), [{ x: 176, y: 64 }]));
+    const touch = { x: 176, y: 64 };
+    await act(async () => fireGestureHandler(getByGestureTestId("image-tap"), [touch, touch]));
 
     expect(await screen.findByLabelText("Word text")).toHaveDisplayValue("rnarkers");
   });

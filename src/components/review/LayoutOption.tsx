@@ -31,9 +31,9 @@ export function LayoutOption({ layout, lineCount, onPress }: LayoutOptionProps) 
       style={[styles.option, isCompact ? styles.row : styles.fill]}
     >
       {!isShort && (
-      <View aria-hidden style={[styles.picture, isCompact && styles.compactPicture]}>
-        <LayoutIllustration layout={layout} />
-      </View>
+        <View aria-hidden style={[styles.picture, isCompact && styles.compactPicture]}>
+          <LayoutIllustration layout={layout} />
+        </View>
       )}
       <View style={isCompact && styles.fill}>
         <Text variant="labelLarge">{name}</Text>
