@@ -13,8 +13,8 @@ import { getQuantile } from "./statistics";
 
 /** Wider than a pen stroke, so that the surface level is bridged across one. */
 const STROKE_RADIUS_PX = 6;
-/** About one character: the distance over which ink is expected to be equally dark. */
-const CHARACTER_RADIUS_PX = 20;
+/** Five blocks span about one character, over which ink is expected to be equally dark. */
+const BLOCK_WIDTH_PX = 8;
 /** The darkest columns set the line's typical ink, so that residue on the line does not. */
 const DEPTH_QUANTILE = 0.92;
 /** Ink is at least this fraction as dark as the darkest ink near it. */
@@ -88,12 +88,22 @@ function createRow(data: Float32Array): GrayImage {
   return { data, width: data.length, height: 1 };
 }
 
+/** Returns for each column the maximum of its block and the two blocks on either side. */
+function getLocalMaximums(values: Float32Array): Float32Array {
+  const getBlockIndex = (x: number) => Math.floor(x / BLOCK_WIDTH_PX);
+  const blocks = new Float32Array(getBlockIndex(values.length) + 1).map((_, index) =>
+    Math.max(0, ...values.subarray(index * BLOCK_WIDTH_PX, (index + 1) * BLOCK_WIDTH_PX)),
+  );
+  const maximums = dilateImage(createRow(blocks), 2).data;
+  return values.map((_, x) => maximums[getBlockIndex(x)]);
+}
+
 function separateInk(levels: GrayMap, columns: ColumnLevels, band: Bounds): Ink {
   const bridged = erodeImage(createRow(columns.minimums), STROKE_RADIUS_PX);
   const surface = dilateImage(bridged, STROKE_RADIUS_PX).data;
   const depths = surface.map((level, x) => columns.maximums[x] - level);
   const depth = getQuantile(depths.subarray(band.left, band.right), DEPTH_QUANTILE);
-  const localDepths = dilateImage(createRow(depths), CHARACTER_RADIUS_PX).data;
+  const localDepths = getLocalMaximums(depths);
   const thresholds = surface.map(
     (level, x) => level + Math.max(LOCAL_THRESHOLD * localDepths[x], LINE_THRESHOLD * depth),
   );

@@ -12,6 +12,7 @@ import {
 
 // Distances are in line heights.
 const MAX_VERTICAL_OFFSET = 0.45;
+const MAX_SPACE_GAP = 0.65;
 const MAX_WORD_GAP = 1.3;
 const MAX_MARK_GAP = 3;
 const MAX_FIELD_GAP = 8;
@@ -45,17 +46,21 @@ function isInColumn(fragment: Fragment, fragments: Fragment[]): boolean {
   });
 }
 
-function getMaxGap(line: Fragment, next: Fragment, fragments: Fragment[]): number {
-  const lineText = getText(line);
-  const nextText = getText(next);
-  if (next.hasLeadingDivider || LEADING_MARK.test(nextText)) return -Infinity;
-  if (ONLY_MARK.test(lineText)) return MAX_MARK_GAP;
-  if (ENDS_WITH_COMMA.test(lineText) && !isInColumn(next, fragments)) return MAX_MARK_GAP;
-  if (isInColumn(next, fragments)) return MAX_WORD_GAP / 2;
+/** The widest gap that the two texts can span when `nextText` is not part of a column. */
+function getMaxGap(lineText: string, nextText: string): number {
   if (ONLY_FIELDS.test(nextText)) return MAX_FIELD_GAP;
   // A short Chinese heading is often spaced out, as in "通  知".
   const isSpacedHeading = ONE_HAN_CHARACTER.test(lineText) && ONE_HAN_CHARACTER.test(nextText);
-  return isSpacedHeading ? MAX_MARK_GAP : MAX_WORD_GAP;
+  return isSpacedHeading || ENDS_WITH_COMMA.test(lineText) ? MAX_MARK_GAP : MAX_WORD_GAP;
+}
+
+function canJoin(line: Fragment, next: Fragment, gap: number, fragments: Fragment[]): boolean {
+  const lineText = getText(line);
+  const nextText = getText(next);
+  if (next.hasLeadingDivider || LEADING_MARK.test(nextText)) return false;
+  if (ONLY_MARK.test(lineText)) return gap <= MAX_MARK_GAP;
+  if (gap <= MAX_SPACE_GAP) return true;
+  return gap <= getMaxGap(lineText, nextText) && !isInColumn(next, fragments);
 }
 
 /** Returns the gap in line heights, or Infinity when `next` is not to the right of `line`. */
@@ -85,7 +90,7 @@ export function joinFragments(fragments: Fragment[]): Fragment[] {
     const gaps = lines.map((line) => measureGap(line, next));
     const gap = Math.min(...gaps);
     const index = gaps.indexOf(gap);
-    if (gap <= MAX_FIELD_GAP && gap <= getMaxGap(lines[index], next, fragments)) {
+    if (gap <= MAX_FIELD_GAP && canJoin(lines[index], next, gap, fragments)) {
       lines[index] = appendFragment(lines[index], next);
     } else {
       lines.push(next);

@@ -28,8 +28,13 @@ export interface Segment {
   hasLeadingDivider: boolean;
 }
 
+function getLeadingGap(glyphs: Glyph[], index: number): Gap {
+  return { left: glyphs[index - 1]?.right ?? 0, right: glyphs[index].left };
+}
+
 /** Drops ink beside the detected line, unless it continues the text or is its list mark. */
-function dropDistantGlyphs(glyphs: Glyph[], band: Bounds): Glyph[] {
+function dropDistantGlyphs(strip: LineStrip, ink: Ink, glyphs: Glyph[]): Glyph[] {
+  const { band } = strip;
   const isDetected = (glyph: Glyph) => glyph.right > band.left && glyph.left < band.right;
   const detectedGlyphs = glyphs.filter(isDetected);
   if (detectedGlyphs.length === 0) return [];
@@ -41,13 +46,10 @@ function dropDistantGlyphs(glyphs: Glyph[], band: Bounds): Glyph[] {
   while (start > 0 && !detectMark(glyphs, start)) {
     const isNear = glyphs[start].left - glyphs[start - 1].right <= maxGap;
     if (!isNear && !detectMark(glyphs, start - 1)) break;
+    if (hasDivider(strip, getLeadingGap(glyphs, start), ink.depth)) break;
     start--;
   }
   return glyphs.slice(start, end);
-}
-
-function getLeadingGap(glyphs: Glyph[], index: number): Gap {
-  return { left: glyphs[index - 1]?.right ?? 0, right: glyphs[index].left };
 }
 
 function findSegmentEnd(strip: LineStrip, ink: Ink, glyphs: Glyph[], start: number): number {
@@ -66,7 +68,7 @@ function findSegmentEnd(strip: LineStrip, ink: Ink, glyphs: Glyph[], start: numb
 
 export function segmentStrip(strip: LineStrip): Segment[] {
   const ink = findInk(strip);
-  const glyphs = dropDistantGlyphs(findGlyphs(strip, ink.runs), strip.band);
+  const glyphs = dropDistantGlyphs(strip, ink, findGlyphs(strip, ink.runs));
   const segments: Segment[] = [];
   for (let start = 0; start < glyphs.length;) {
     const mark = detectMark(glyphs, start);

@@ -146,6 +146,7 @@ describe("marks", () => {
   it.each([
     ["the 口 that starts a word", createOutline(112, 26, 32)],
     ["a letter O", createRing(112, 40, 15)],
+    ["a dot beyond a rule", [createPatch(80, 38, 9, 9), createPatch(110, 0, 3, STRIP_HEIGHT_PX)]],
     ["a full stop", [createPatch(128, 52, 6, 6)]],
     ["the minus of a negative number", [createPatch(132, 41, 14, 4)]],
   ])("does not take %s for a mark", (_name, patches) => {
