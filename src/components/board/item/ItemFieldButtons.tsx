@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { isOverdue, parseDateOnly } from "../../../board/dueDate";
 import { useDateFormat } from "../../../i18n/useDateFormat";
-import { sizes } from "../../../theme";
+import { sizes, spacing } from "../../../theme";
 import type { Item } from "../../../types";
 import { Icon, Touchable } from "../../ui";
 import { DueDateChip } from "../DueDateChip";
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     alignItems: "flex-start",
     justifyContent: "center",
+    paddingVertical: spacing.xs,
   },
 });
