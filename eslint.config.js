@@ -17,7 +17,7 @@ const LAYERS = [
   "types",
 ];
 const PLATFORM_FREE_LAYERS = LAYERS.slice(LAYERS.indexOf("storage"));
-const LEAF_DIRECTORIES = ["theme", "i18n"];
+const LEAF_DIRECTORIES = ["theme", "i18n", "notices"];
 const TEST_FILES = ["**/__tests__/**", "test/**"];
 const NETWORK_GLOBALS = ["fetch", "XMLHttpRequest", "WebSocket", "EventSource", "navigator"];
 const NETWORK_MESSAGE = "Dryline makes no network calls.";

@@ -2,8 +2,8 @@
 import { Asset } from "expo-asset";
 
 import acceptancePhoto from "../test/fixtures/photos/acceptance.jpg";
-import checklistPhoto from "../test/fixtures/photos/checklist_04.jpg";
-import kanbanPhoto from "../test/fixtures/photos/kanban_02.jpg";
+import checklistPhoto from "../test/fixtures/photos/checklist_03.jpg";
+import kanbanPhoto from "../test/fixtures/photos/kanban_11.jpg";
 import notesPhoto from "../test/fixtures/photos/notes_02.jpg";
 import type { PhotoPicker, PickResult } from "../src/types";
 import "./photoPicker.css";
