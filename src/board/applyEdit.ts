@@ -11,7 +11,6 @@ export type BoardEdit =
   | { type: "typeTitle"; title: string }
   | { type: "typeItemText"; itemId: string; text: string }
   | { type: "updateItem"; itemId: string; changes: ItemChanges }
-  | { type: "updateItems"; changesByItemId: Record<string, ItemChanges> }
   | { type: "addItem"; itemId: string; position: ItemPosition }
   | { type: "deleteItem"; itemId: string }
   | { type: "moveItem"; itemId: string; position: ItemPosition }
@@ -21,7 +20,8 @@ export type BoardEdit =
   | { type: "renameColumn"; columnId: string; name: string }
   | { type: "moveColumn"; columnId: string; index: number }
   | { type: "deleteColumn"; columnId: string }
-  | { type: "switchLayout"; layout: BoardLayout; defaultColumns: DefaultColumns };
+  | { type: "switchLayout"; layout: BoardLayout; defaultColumns: DefaultColumns }
+  | { type: "batch"; edits: BoardEdit[] };
 
 function setTitle(document: BoardDocument, title: string): BoardDocument {
   return title === document.board.title
@@ -38,11 +38,6 @@ export function applyEdit(document: BoardDocument, edit: BoardEdit): BoardDocume
       return updateItem(document, edit.itemId, { text: edit.text });
     case "updateItem":
       return updateItem(document, edit.itemId, edit.changes);
-    case "updateItems":
-      return Object.entries(edit.changesByItemId).reduce(
-        (result, [itemId, changes]) => updateItem(result, itemId, changes),
-        document,
-      );
     case "addItem":
       return addItem(document, edit.itemId, edit.position);
     case "deleteItem":
@@ -63,5 +58,7 @@ export function applyEdit(document: BoardDocument, edit: BoardEdit): BoardDocume
       return deleteColumn(document, edit.columnId);
     case "switchLayout":
       return switchLayout(document, edit.layout, edit.defaultColumns);
+    case "batch":
+      return edit.edits.reduce(applyEdit, document);
   }
 }

@@ -8,7 +8,9 @@ export interface ItemPosition {
   index: number;
 }
 
-export type ItemChanges = Partial<Pick<Item, "text" | "checked" | "owner" | "dueDate">>;
+export type ItemChanges = Partial<
+  Pick<Item, "text" | "checked" | "owner" | "dueDate" | "sourceTokenIds">
+>;
 
 export function getItem(document: BoardDocument, itemId: string): Item {
   const item = document.items.find(({ id }) => id === itemId);

@@ -1,4 +1,4 @@
-import type { Item } from "../types";
+import type { BoardLayout, Item } from "../types";
 import { findDueDate } from "./itemLine/findDueDate";
 import { findLeadingMark } from "./itemLine/findLeadingMark";
 import { findOwner } from "./itemLine/findOwner";
@@ -28,4 +28,15 @@ export function parseItemLine(line: string, referenceDate: Date): ParsedItemLine
     owner: owner ? foldedContent.slice(owner.nameSpan.start, owner.nameSpan.end) : "",
     dueDate: date?.dueDate ?? null,
   };
+}
+
+/** Parses `line` for a checklist or kanban item. Notes keep their text as written. */
+export function readItemFields(
+  line: string,
+  layout: BoardLayout,
+  referenceDate: Date,
+): ParsedItemLine {
+  return layout === "notes"
+    ? { text: line, checked: false, owner: "", dueDate: null }
+    : parseItemLine(line, referenceDate);
 }

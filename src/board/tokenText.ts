@@ -69,3 +69,8 @@ export function joinLines(texts: readonly string[]): string {
     .map((line, index) => (index === 0 ? line : getLineSeparator(lines[index - 1], line) + line))
     .join("");
 }
+
+/** A colon after a title or heading only introduces what follows, so it is not part of the name. */
+export function removeTrailingColon(text: string): string {
+  return text.replace(/(?<=\S) ?[:：]$/, "");
+}

@@ -7,22 +7,22 @@ import { syncSource } from "../store/source/syncSource";
 import { useAppDispatch, useAppSelector } from "./useStore";
 
 /**
- * Loads the open board's source, again whenever the screen regains focus. `onItemsCorrected` is
- * called when words that were corrected in Review have changed items.
+ * Loads the open board's source, again whenever the screen regains focus. `onCorrected` is called
+ * when edits in Review have changed the board.
  */
-export function useBoardSource(onItemsCorrected?: (itemCount: number) => void): void {
+export function useBoardSource(onCorrected: () => void): void {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const boardId = useAppSelector((state) => selectBoardDocument(state)?.board.id);
-  const handleSynced = useEffectEvent((itemCount: number) => {
-    if (itemCount > 0) {
-      onItemsCorrected?.(itemCount);
+  const handleSynced = useEffectEvent((isCorrected: boolean) => {
+    if (isCorrected) {
+      onCorrected();
     }
   });
 
   useEffect(() => {
     if (isFocused) {
-      void dispatch(syncSource()).then((itemCount) => handleSynced(itemCount));
+      void dispatch(syncSource()).then((isCorrected) => handleSynced(isCorrected));
     }
   }, [dispatch, isFocused, boardId]);
 

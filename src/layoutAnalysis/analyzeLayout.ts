@@ -1,3 +1,4 @@
+import { removeTrailingColon } from "../board/tokenText";
 import type { Size, Token } from "../types";
 import type { BoardDraft } from "./boardDraft";
 import { createDraftItem } from "./createDraftItem";
@@ -7,9 +8,8 @@ import { omitLines } from "./lineGeometry";
 import { suggestLayout } from "./suggestLayout";
 import { createTextLines, getBlockText, type TextLine } from "./textLine";
 
-/** A colon only introduces what follows it on the whiteboard, so it is not part of the name. */
 function getName(lines: TextLine[]): string | null {
-  return lines.length > 0 ? getBlockText(lines).replace(/(?<=\S) ?[:：]$/, "") : null;
+  return lines.length > 0 ? removeTrailingColon(getBlockText(lines)) : null;
 }
 
 /**

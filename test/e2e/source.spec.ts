@@ -14,6 +14,12 @@ async function correctWord(page, word, correctedWord) {
   await getButton(page, "Back to board").tap();
 }
 
+async function tapInReview(page, buttonName) {
+  await getButton(page, "Review text").tap();
+  await getButton(page, buttonName).tap();
+  await getButton(page, "Back to board").tap();
+}
+
 test.beforeEach(async ({ page }) => {
   await storeCapturedBoard(page, LINES, { rnarkers: 0.4 });
   await openCapturedBoard(page);
@@ -38,7 +44,7 @@ test("a word corrected in Review text flows into its item", async ({ page }) => 
   await correctWord(page, "rnarkers", "markers");
 
   await expect(getItem(page, "Order markers")).toBeVisible();
-  await expect(page.getByText("1 item updated with your corrections")).toBeVisible();
+  await expect(page.getByText("Board updated with your corrections")).toBeVisible();
 });
 
 test("undo reverts a correction from Review text", async ({ page }) => {
@@ -64,4 +70,15 @@ test("items are linked to the words of a new recognition", async ({ page }) => {
   );
   await openSource(page, "Book the room");
   await expect(getPanel(page).getByTestId("source-highlight")).toHaveCount(3);
+});
+
+test("a line that is excluded and then restored in Review text returns to the board", async ({
+  page,
+}) => {
+  await tapInReview(page, "Exclude line 2");
+  await expect(getItem(page, "Book the room")).toBeHidden();
+
+  await tapInReview(page, "Include line 2");
+
+  await expect(getItem(page, "Book the room")).toBeVisible();
 });

@@ -33,7 +33,7 @@ export function BoardEditor({ onBack, onReviewText }: BoardEditorProps) {
   const windowWidth = useWindowDimensions().width;
   const { isWide, isShort, gutter } = useWindowLayout();
   const { actions, sheet, selection } = useEditorState();
-  useBoardSource((count) => actions.showUndoToast(t("source.itemsCorrected", { count })));
+  useBoardSource(() => actions.showUndoToast(t("source.boardCorrected")));
   const layout = useAppSelector((state) => selectBoardDocument(state)?.board.layout);
   const captureId = useAppSelector((state) => selectBoardDocument(state)?.board.captureId);
 

@@ -4,10 +4,13 @@ import type { PayloadAction } from "@reduxjs/toolkit";
 import type { Capture, Token } from "../../types";
 
 /** The capture and tokens that the open board was made from. */
-interface SourceState {
-  status: "loading" | "loaded" | "failed";
+export interface Source {
   capture: Capture | null;
   tokens: Token[];
+}
+
+interface SourceState extends Source {
+  status: "loading" | "loaded" | "failed";
 }
 
 const initialState: SourceState = { status: "loading", capture: null, tokens: [] };
@@ -16,7 +19,7 @@ export const sourceSlice = createSlice({
   name: "source",
   initialState,
   reducers: {
-    sourceLoaded: (_state, action: PayloadAction<Omit<SourceState, "status">>): SourceState => ({
+    sourceLoaded: (_state, action: PayloadAction<Source>): SourceState => ({
       status: "loaded",
       ...action.payload,
     }),

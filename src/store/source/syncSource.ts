@@ -1,6 +1,7 @@
-import { getTokenCorrections } from "../../board/getTokenCorrections";
+import { getCorrectionEdits } from "../../board/corrections/getCorrectionEdits";
 import { matchSourceLinks } from "../../board/matchSourceLinks";
-import type { BoardDocument, Capture, DataRepository, Token } from "../../types";
+import { getIncludedTokens } from "../../board/tokenText";
+import type { BoardDocument, DataRepository, Token } from "../../types";
 import {
   editBoard,
   selectBoardDocument,
@@ -10,11 +11,9 @@ import {
 import { saveTokenEdits } from "../capture/saveTokenEdits";
 import type { AppThunk } from "../createAppStore";
 import { selectSource, sourceLoaded, sourceLoadFailed } from "./sourceSlice";
+import type { Source } from "./sourceSlice";
 
-async function readSource(
-  repository: DataRepository,
-  captureId: string | null,
-): Promise<{ capture: Capture | null; tokens: Token[] }> {
+async function readSource(repository: DataRepository, captureId: string | null): Promise<Source> {
   if (captureId === null) {
     return { capture: null, tokens: [] };
   }
@@ -41,51 +40,58 @@ function replaceStaleLinks(document: BoardDocument, tokens: Token[]): AppThunk<b
   };
 }
 
-/** Returns the number of changed items. */
-function applyCorrections(previousTokens: Token[], tokens: Token[]): AppThunk<number> {
-  return (dispatch, getState) => {
+/** Returns the version of `tokens` that the board reflects. */
+function getPreviousTokens(previousSource: Source, tokens: Token[], hasStaleLinks: boolean) {
+  if (hasStaleLinks) {
+    // No item has seen the tokens of a new recognition, so each of their edits is a correction.
+    return tokens.map((token) => ({ ...token, editedText: null }));
+  }
+  const hadNoText =
+    previousSource.capture !== null && getIncludedTokens(previousSource.tokens).length === 0;
+  return hadNoText ? tokens.map((token) => ({ ...token, included: false })) : previousSource.tokens;
+}
+
+/** Returns whether the board changed. */
+function applyCorrections(previousTokens: Token[], tokens: Token[]): AppThunk<boolean> {
+  return (dispatch, getState, { createId }) => {
     const document = selectBoardDocument(getState());
-    const changesByItemId = document ? getTokenCorrections(document, previousTokens, tokens) : {};
-    const changedCount = Object.keys(changesByItemId).length;
-    if (changedCount > 0) {
-      dispatch(editBoard({ type: "updateItems", changesByItemId }));
+    const edits = document ? getCorrectionEdits(document, previousTokens, tokens, createId) : [];
+    if (edits.length > 0) {
+      dispatch(editBoard({ type: "batch", edits }));
     }
-    return changedCount;
+    return edits.length > 0;
   };
 }
 
 /**
- * Loads the open board's capture and tokens, and brings the items up to date with what changed in
- * Review since the last load. Resolves to the number of items whose content changed.
+ * Loads the open board's capture and tokens, and brings the board up to date with what changed in
+ * Review since the last load. Resolves to whether its content changed.
  */
-export function syncSource(): AppThunk<Promise<number>> {
+export function syncSource(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { repository }) => {
     const board = selectBoardDocument(getState())?.board;
     if (board === undefined) {
-      return 0;
+      return false;
     }
     // Review saves after a delay, so its last edits may not be stored yet.
     await dispatch(saveTokenEdits());
     const source = await readSource(repository, board.captureId).catch(() => null);
     const document = selectBoardDocument(getState());
     if (document?.board.id !== board.id) {
-      return 0;
+      return false;
     }
     if (source === null) {
       dispatch(sourceLoadFailed());
-      return 0;
+      return false;
     }
 
-    const loadedTokens = selectSource(getState()).tokens;
+    const previousSource = selectSource(getState());
     dispatch(sourceLoaded(source));
     if (source.capture?.ocrStatus !== "done") {
-      return 0;
+      return false;
     }
-    const isNewRecognition = dispatch(replaceStaleLinks(document, source.tokens));
-    // No item has seen the tokens of a new recognition, so each of their edits is a correction.
-    const previousTokens = isNewRecognition
-      ? source.tokens.map((token) => ({ ...token, editedText: null }))
-      : loadedTokens;
+    const hasStaleLinks = dispatch(replaceStaleLinks(document, source.tokens));
+    const previousTokens = getPreviousTokens(previousSource, source.tokens, hasStaleLinks);
     return dispatch(applyCorrections(previousTokens, source.tokens));
   };
 }
