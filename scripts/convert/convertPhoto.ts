@@ -1,6 +1,7 @@
 import { getIncludedTokens, groupTokensByLine, joinTokens } from "../../src/board/tokenText";
 import { analyzeLayout } from "../../src/layoutAnalysis/analyzeLayout";
 import type { BoardDraft } from "../../src/layoutAnalysis/boardDraft";
+import { correctPhoto } from "../../src/pipeline/correctPhoto";
 import { importPhoto } from "../../src/pipeline/importPhoto";
 import { recognizePhoto } from "../../src/pipeline/recognizePhoto";
 import { runWithImage } from "../../src/pipeline/runWithImage";
@@ -58,10 +59,11 @@ export async function convertPhoto(
   const storedPhoto = measureStep("imageImport", () =>
     imageProcessor.decodeImage(imported.originalJpeg),
   );
-  const recognized = await runWithImage(imageProcessor, storedPhoto, (photo) =>
-    measureStep("correction", () =>
-      recognizePhoto({ imageProcessor, textRecognizer }, photo, imported.correction),
-    ),
+  const correctedPhoto = await runWithImage(imageProcessor, storedPhoto, (photo) =>
+    measureStep("correction", () => correctPhoto(imageProcessor, photo, imported.correction)),
+  );
+  const recognized = await measureStep("correction", () =>
+    recognizePhoto({ imageProcessor, textRecognizer }, correctedPhoto),
   );
   const tokens = createTokens(recognized.tokens);
   const draft = await measureStep("layoutAnalysis", async () =>

@@ -1,27 +1,17 @@
 import { FULL_FRAME } from "../imaging/quadrilateral";
 import {
   CancellationError,
-  type Correction,
-  type ImageHandle,
   type ImageProcessor,
   type RecognitionOptions,
   type RecognizedToken,
   type Rotation,
   type Services,
-  type Size,
 } from "../types";
-import { encodeThumbnail } from "./encodeThumbnail";
-import { runWithImage } from "./runWithImage";
+import { correctPhoto, type CorrectedPhoto, type EncodedImage } from "./correctPhoto";
 
-/** The progress at which text recognition starts and ends. Correction and encoding take the rest. */
+/** The progress at which text recognition starts and ends. Correction and rotation take the rest. */
 const RECOGNITION_START_FRACTION = 0.2;
 const RECOGNITION_END_FRACTION = 0.95;
-
-interface EncodedImage {
-  correctedJpeg: Uint8Array;
-  correctedSize: Size;
-  thumbnailJpeg: Uint8Array;
-}
 
 /** The images are upright, and the token boxes refer to them. */
 export interface RecognizedPhoto extends EncodedImage {
@@ -30,42 +20,29 @@ export interface RecognizedPhoto extends EncodedImage {
   rotation: Rotation;
 }
 
-async function encodeImage(
+async function getRotatedImage(
   imageProcessor: ImageProcessor,
-  image: ImageHandle,
-): Promise<EncodedImage> {
-  return {
-    correctedJpeg: await imageProcessor.encodeJpeg(image),
-    correctedSize: { width: image.width, height: image.height },
-    thumbnailJpeg: await encodeThumbnail(imageProcessor, image),
-  };
-}
-
-function encodeRotatedImage(
-  imageProcessor: ImageProcessor,
-  image: ImageHandle,
+  { image, encodedImage }: CorrectedPhoto,
   rotation: Rotation,
 ): Promise<EncodedImage> {
   if (rotation === 0) {
-    return encodeImage(imageProcessor, image);
+    return encodedImage;
   }
-  const rotatedImage = imageProcessor.correctImage(image, {
+  const rotatedPhoto = await correctPhoto(imageProcessor, image, {
     corners: FULL_FRAME,
     rotation,
     removeShadows: false,
     monochrome: false,
     contrast: 0,
   });
-  return runWithImage(imageProcessor, rotatedImage, (uprightImage) =>
-    encodeImage(imageProcessor, uprightImage),
-  );
+  await imageProcessor.releaseImage(rotatedPhoto.image);
+  return rotatedPhoto.encodedImage;
 }
 
-/** Corrects `photo` and recognizes its text. The caller still owns `photo`. */
+/** Recognizes the text of `photo`, and releases its image, also after an error. */
 export async function recognizePhoto(
   { imageProcessor, textRecognizer }: Pick<Services, "imageProcessor" | "textRecognizer">,
-  photo: ImageHandle,
-  correction: Correction,
+  photo: CorrectedPhoto,
   { signal, onProgress }: RecognitionOptions = {},
 ): Promise<RecognizedPhoto> {
   /** Ends the work if it was cancelled, and otherwise reports its progress. */
@@ -76,11 +53,9 @@ export async function recognizePhoto(
     onProgress?.(fraction);
   }
 
-  passCheckpoint(0);
-  const correctedImage = imageProcessor.correctImage(photo, correction);
-  return runWithImage(imageProcessor, correctedImage, async (image) => {
+  try {
     passCheckpoint(RECOGNITION_START_FRACTION);
-    const { tokens, uprightRotation } = await textRecognizer.recognizeText(image, {
+    const { tokens, uprightRotation } = await textRecognizer.recognizeText(photo.image, {
       signal,
       onProgress: (fraction) =>
         onProgress?.(
@@ -88,9 +63,11 @@ export async function recognizePhoto(
         ),
     });
     passCheckpoint(RECOGNITION_END_FRACTION);
-    const encodedImage = await encodeRotatedImage(imageProcessor, image, uprightRotation);
+    const encodedImage = await getRotatedImage(imageProcessor, photo, uprightRotation);
     passCheckpoint(1);
-    const rotation = ((correction.rotation + uprightRotation) % 360) as Rotation;
+    const rotation = ((photo.rotation + uprightRotation) % 360) as Rotation;
     return { ...encodedImage, tokens, rotation };
-  });
+  } finally {
+    await imageProcessor.releaseImage(photo.image);
+  }
 }

@@ -40,6 +40,7 @@ export function CorrectionWorkspace({
   const { cornerValidity } = draft;
   // Under Review, the preview would compete with recognition for the image processor.
   const { previewImage, isSurfaceLight } = useCorrectionPreview(
+    capture,
     photoPath,
     isFocused && cornerValidity === "valid" ? draft.correction : null,
   );

@@ -2,9 +2,10 @@ import { fromByteArray } from "base64-js";
 import { useEffect, useRef, useState } from "react";
 
 import { useServices } from "../../hooks/useServices";
+import { isSameCorrection } from "../../store/capture/correction";
 import { createPreviewSession } from "../../store/capture/createPreviewSession";
 import type { PreviewSession } from "../../store/capture/createPreviewSession";
-import type { Correction } from "../../types";
+import type { Capture, Correction } from "../../types";
 
 export type PreviewImage =
   { status: "loading" } | { status: "failed" } | { status: "ready"; uri: string };
@@ -17,6 +18,7 @@ interface CorrectionPreviewState {
 
 /** Renders the live result of `correction`. Null keeps the last result and renders nothing. */
 export function useCorrectionPreview(
+  capture: Capture,
   photoPath: string,
   correction: Correction | null,
 ): CorrectionPreviewState {
@@ -36,9 +38,11 @@ export function useCorrectionPreview(
 
   useEffect(() => {
     if (correction !== null) {
-      sessionRef.current?.requestPreview(correction);
+      // Most users continue with the stored correction, so its full-size result is made meanwhile.
+      const shouldPrepare = capture.ocrStatus !== "done" && isSameCorrection(capture, correction);
+      sessionRef.current?.requestPreview(correction, { shouldPrepare });
     }
-  }, [services, photoPath, correction]);
+  }, [services, capture, photoPath, correction]);
 
   return {
     previewImage,

@@ -9,18 +9,21 @@ export function getCorrection(capture: Capture): Correction {
   return { corners, rotation, removeShadows, monochrome, contrast };
 }
 
-/** Whether the capture's tokens were recognized with exactly this correction. */
-export function isRecognizedWith(capture: Capture, correction: Correction): boolean {
+export function isSameCorrection(first: Correction, second: Correction): boolean {
   return (
-    capture.ocrStatus === "done" &&
-    capture.rotation === correction.rotation &&
-    capture.removeShadows === correction.removeShadows &&
-    capture.monochrome === correction.monochrome &&
-    capture.contrast === correction.contrast &&
-    capture.corners.every(
-      ({ x, y }, index) => x === correction.corners[index].x && y === correction.corners[index].y,
+    first.rotation === second.rotation &&
+    first.removeShadows === second.removeShadows &&
+    first.monochrome === second.monochrome &&
+    first.contrast === second.contrast &&
+    first.corners.every(
+      ({ x, y }, index) => x === second.corners[index].x && y === second.corners[index].y,
     )
   );
+}
+
+/** Whether the capture's tokens were recognized with exactly this correction. */
+export function isRecognizedWith(capture: Capture, correction: Correction): boolean {
+  return capture.ocrStatus === "done" && isSameCorrection(capture, correction);
 }
 
 /**

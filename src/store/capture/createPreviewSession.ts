@@ -1,6 +1,7 @@
 import { PREVIEW_SIDE_PX, renderCorrectionPreview } from "../../pipeline/renderCorrectionPreview";
 import type { CorrectionPreview } from "../../pipeline/renderCorrectionPreview";
 import type { Correction, Services } from "../../types";
+import { isSameCorrection } from "./correction";
 import { acquirePhoto } from "./sharedPhoto";
 
 export interface PreviewListener {
@@ -9,12 +10,20 @@ export interface PreviewListener {
 }
 
 export interface PreviewSession {
-  /** Renders one correction at a time. A request that a newer one overtakes is skipped. */
-  requestPreview: (correction: Correction) => void;
+  /**
+   * Renders one correction at a time, and skips a request that repeats the last one or that a newer
+   * one overtakes. With `shouldPrepare`, the full-size result is started after the preview.
+   */
+  requestPreview: (correction: Correction, options?: { shouldPrepare: boolean }) => void;
   /** Resolves to whether the photo shows a light surface. */
   isSurfaceLight: () => Promise<boolean>;
   /** Releases the session's images once the work in progress has ended. */
   close: () => Promise<void>;
+}
+
+interface PreviewRequest {
+  correction: Correction;
+  shouldPrepare: boolean;
 }
 
 /** Holds the photo at `photoPath` and a reduced copy, from which it renders the live result. */
@@ -29,7 +38,7 @@ export function createPreviewSession(
     imageProcessor.resizeImage(image, PREVIEW_SIDE_PX),
   );
   let lastTask: Promise<unknown> = reducedImage.catch(onError);
-  let requestedCorrection: Correction | null = null;
+  let latestRequest: PreviewRequest | null = null;
 
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = lastTask.then(task);
@@ -37,25 +46,31 @@ export function createPreviewSession(
     return result;
   }
 
-  async function renderRequestedCorrection() {
-    const correction = requestedCorrection;
-    requestedCorrection = null;
-    if (correction !== null) {
-      onPreview(await renderCorrectionPreview(imageProcessor, await reducedImage, correction));
+  async function renderRequest(request: PreviewRequest) {
+    if (request === latestRequest) {
+      onPreview(
+        await renderCorrectionPreview(imageProcessor, await reducedImage, request.correction),
+      );
+    }
+    if (request === latestRequest && request.shouldPrepare) {
+      photo.corrector.prepareCorrection(request.correction);
     }
   }
 
   return {
-    requestPreview(correction) {
-      requestedCorrection = correction;
-      enqueueTask(renderRequestedCorrection).catch(onError);
+    requestPreview(correction, { shouldPrepare } = { shouldPrepare: false }) {
+      if (latestRequest === null || !isSameCorrection(latestRequest.correction, correction)) {
+        const request = { correction, shouldPrepare };
+        latestRequest = request;
+        enqueueTask(() => renderRequest(request)).catch(onError);
+      }
     },
 
     isSurfaceLight: () =>
       enqueueTask(async () => (await imageProcessor.detectSurface(await reducedImage)).isLight),
 
     async close() {
-      requestedCorrection = null;
+      latestRequest = null;
       // A copy that failed to render has no handle to release.
       await enqueueTask(async () => imageProcessor.releaseImage(await reducedImage)).catch(
         () => {},

@@ -24,7 +24,8 @@ async function recognizeOriginal(
   }
   const photo = acquirePhoto(services, capture.originalPath);
   try {
-    return await recognizePhoto(services, await photo.image, getCorrection(capture), options);
+    const correctedPhoto = await photo.corrector.takeCorrectedPhoto(getCorrection(capture));
+    return await recognizePhoto(services, correctedPhoto, options);
   } finally {
     await photo.release();
   }

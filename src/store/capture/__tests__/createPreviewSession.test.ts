@@ -1,5 +1,6 @@
 import { buildCapture } from "../../../../test/support/buildRecords";
 import { flushPromises, openStoredCapture } from "../../../../test/support/captureFixtures";
+import { selectCapture } from "../captureSlice";
 import { getCorrection } from "../correction";
 import { createPreviewSession } from "../createPreviewSession";
 import { recognizeCapture } from "../recognizeCapture";
@@ -58,4 +59,84 @@ it("reports a photo that cannot be read", async () => {
   await flushPromises();
 
   expect(onError).toHaveBeenCalled();
+});
+
+it("does not render a repeated request again", async () => {
+  const { session, onPreview } = await openSession();
+  session.requestPreview(CORRECTION);
+  await flushPromises();
+
+  session.requestPreview({ ...CORRECTION });
+  await flushPromises();
+
+  expect(onPreview).toHaveBeenCalledTimes(1);
+});
+
+describe("a prepared correction", () => {
+  async function prepareCorrection(correction) {
+    const context = await openSession();
+    context.session.requestPreview(correction, { shouldPrepare: true });
+    await flushPromises();
+    return { ...context, correctImage: jest.spyOn(context.imageProcessor, "correctImage") };
+  }
+
+  it("is used by recognition", async () => {
+    const { store, correctImage } = await prepareCorrection(CORRECTION);
+
+    await store.dispatch(recognizeCapture());
+
+    expect(correctImage).not.toHaveBeenCalled();
+  });
+
+  it("is replaced when the saved correction differs", async () => {
+    const { store, correctImage } = await prepareCorrection({ ...CORRECTION, contrast: 40 });
+
+    await store.dispatch(recognizeCapture());
+
+    expect(correctImage.mock.calls.map(([, correction]) => correction)).toEqual([CORRECTION]);
+  });
+
+  it("is released when it is replaced", async () => {
+    const { store, session, imageProcessor } = await prepareCorrection({
+      ...CORRECTION,
+      contrast: 40,
+    });
+
+    await store.dispatch(recognizeCapture());
+    await session.close();
+
+    expect(imageProcessor.liveImageIds.size).toBe(0);
+  });
+
+  it("is released when the session closes", async () => {
+    const { session, imageProcessor } = await prepareCorrection(CORRECTION);
+
+    await session.close();
+
+    expect(imageProcessor.liveImageIds.size).toBe(0);
+  });
+
+  it("is made again when preparing it failed", async () => {
+    const { store, session, imageProcessor, onPreview } = await openSession();
+    onPreview.mockImplementation(() =>
+      jest.spyOn(imageProcessor, "correctImage").mockRejectedValueOnce(new Error("out of memory")),
+    );
+    session.requestPreview(CORRECTION, { shouldPrepare: true });
+    await flushPromises();
+
+    await store.dispatch(recognizeCapture());
+
+    expect(selectCapture(store.getState()).ocrStatus).toBe("done");
+  });
+
+  it("is not started after recognition has corrected the photo", async () => {
+    const { store, session, imageProcessor } = await openSession();
+    await store.dispatch(recognizeCapture());
+    const correctImage = jest.spyOn(imageProcessor, "correctImage");
+
+    session.requestPreview(CORRECTION, { shouldPrepare: true });
+    await flushPromises();
+
+    expect(correctImage).toHaveBeenCalledTimes(1);
+  });
 });
