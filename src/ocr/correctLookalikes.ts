@@ -7,7 +7,7 @@ function correctDate(date: string): string {
   return date.replace(/[Oo]/g, "0").replace(/[lI]/g, "1");
 }
 
-/** A zero in a word that has no other digit, as in "0mar" and "r0admap". */
+/** A zero in a word that has no other digit, as in "0mar". The model can be confident of it. */
 function correctZero(word: string): string {
   return word
     .replace(/^(@?)0(?=[A-Za-z]{3,}\W*$)/, "$1O")
@@ -26,7 +26,7 @@ function correctOwnerInitial(word: string): string {
 }
 
 export function correctLookalikes(word: string, confidence: number): string {
-  if (confidence >= MAX_DOUBTFUL_CONFIDENCE) return word;
+  if (confidence >= MAX_DOUBTFUL_CONFIDENCE) return correctZero(word);
   if (DATE_WITH_LETTERS.test(word)) return correctDate(word);
   return correctOwnerInitial(correctInitialL(correctZero(word)));
 }

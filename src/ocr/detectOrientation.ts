@@ -12,6 +12,7 @@ import { isLevel, type TextRegion } from "./textRegion";
 /** A squarer region is one character, which shows no direction. */
 const MIN_LINE_ASPECT_RATIO = 1.3;
 const SAMPLE_COUNT = 4;
+const QUICK_SAMPLE_COUNT = 2;
 const MAX_SAMPLE_ASPECT_RATIO = 5;
 /** Inverted text is not read this confidently, so the opposite direction need not be tried. */
 const DECISIVE_PROBABILITY = 0.95;
@@ -57,7 +58,8 @@ export async function detectOrientation(
     return downwardScore > (await scoreSamples(downward, Math.PI)) ? 270 : 90;
   }
   const samples = selectSamples(levelLines, ({ angle }) => angle);
+  if ((await scoreSamples(samples.slice(0, QUICK_SAMPLE_COUNT), 0)) >= DECISIVE_PROBABILITY)
+    return 0;
   const uprightScore = await scoreSamples(samples, 0);
-  if (uprightScore >= DECISIVE_PROBABILITY) return 0;
   return (await scoreSamples(samples, Math.PI)) > uprightScore + MIN_ADVANTAGE ? 180 : 0;
 }

@@ -12,8 +12,8 @@ export interface Gap {
 
 /** Keeps the blurred edge of a glyph out of the gap beside it. */
 const GLYPH_BLUR_PX = 4;
-/** Where an edge is looked for, as fractions of the band's height. */
-const EDGE_ROWS = [0.15, 0.5, 0.85];
+/** Where an edge is looked for, as fractions of the band. No letter reaches the outer two. */
+const EDGE_ROWS = [0.05, 0.5, 0.95];
 /** The change of level at an edge, as a fraction of the ink's depth. */
 const MIN_EDGE_DEPTH = 0.12;
 /** A smaller change, in levels, may be noise. */

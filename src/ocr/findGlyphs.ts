@@ -29,12 +29,23 @@ function isRule(component: Component): boolean {
   return isVertical || isHorizontal;
 }
 
+/** Leaves out what remains of a horizontal rule that crosses `component` below or above the text. */
+function getWidthInBand({ runs }: Component, band: Bounds): number {
+  const bandRuns = runs.filter(({ y }) => y >= band.top && y < band.bottom);
+  return (
+    Math.max(...bandRuns.map(({ right }) => right)) - Math.min(...bandRuns.map(({ left }) => left))
+  );
+}
+
 /** Beside the detected line, such ink is a rule, a drawing, a frame or the edge of a note. */
 function isStrayInk(component: Component, { band, pixels }: LineStrip): boolean {
   const width = getWidth(component);
   const height = getHeight(component);
   const leavesBand = component.top < band.top || component.bottom > band.bottom;
-  const isStroke = leavesBand && height >= MIN_STRAY_STROKE_LENGTH_PX && width <= height / 3;
+  const isStroke =
+    leavesBand &&
+    height >= MIN_STRAY_STROKE_LENGTH_PX &&
+    getWidthInBand(component, band) <= height / 3;
   const isCutAtSide =
     (component.left === 0 && band.left > 0) ||
     (component.right === pixels.width && band.right < pixels.width);

@@ -10,7 +10,7 @@ import {
 } from "./textRegion";
 
 /** Every line is resampled to this height, so the ink analysis works at one scale. */
-export const BAND_HEIGHT_PX = 48;
+export const BAND_HEIGHT_PX = 42;
 // Margins are in line heights. They hold a bullet or a checkbox that was not detected.
 const LEFT_MARGIN = 3;
 const RIGHT_MARGIN = 0.8;

@@ -18,6 +18,7 @@ const CHECKED_READING = /[xX×√✓]/;
 const MAX_HEIGHT_DIFFERENCE = 0.2;
 const MAX_BRACKET_WIDTH = 0.55;
 const MIN_FUSED_MARK_WIDTH = 0.85;
+const MAX_INNER_GAP = 0.2;
 const MAX_MARK_WIDTH = 2;
 
 function isClosingBracket(glyph: Glyph, opening: Glyph): boolean {
@@ -40,8 +41,16 @@ function countMarkGlyphs(glyphs: Glyph[]): number {
         glyph.right - opening.left <= MAX_MARK_WIDTH * height &&
         isClosingBracket(glyph, opening),
     );
-  if (getWidth(opening) > MIN_FUSED_MARK_WIDTH * height) return 1;
+  const isFollowedClosely =
+    closingIndex === 1 && glyphs[1].left - opening.right <= MAX_INNER_GAP * height;
+  if (getWidth(opening) > MIN_FUSED_MARK_WIDTH * height && !isFollowedClosely) return 1;
   return closingIndex > 0 ? closingIndex + 1 : Math.min(2, glyphs.length);
+}
+
+/** The x is a glyph of its own, or it widens the bracket that it touches. */
+function hasCross(markGlyphs: Glyph[]): boolean {
+  const isWide = (glyph: Glyph) => getWidth(glyph) > MAX_BRACKET_WIDTH * getHeight(glyph);
+  return markGlyphs.length > 2 || (markGlyphs.length === 2 && markGlyphs.some(isWide));
 }
 
 export function readBracketMark(characters: DecodedCharacter[], glyphs: Glyph[]): Mark | undefined {
@@ -55,6 +64,6 @@ export function readBracketMark(characters: DecodedCharacter[], glyphs: Glyph[])
     .join("");
   const isMisreadPair = DOUBLED_BRACKET_READING.test(reading) && markGlyphs.length === 2;
   if (!MARK_READING.test(reading) && !isMisreadPair) return undefined;
-  const isChecked = markGlyphs.length > 2 || CHECKED_READING.test(reading);
+  const isChecked = hasCross(markGlyphs) || CHECKED_READING.test(reading);
   return { text: isChecked ? "[x]" : "[ ]", bounds, confidence: characters[0].probability };
 }

@@ -46,6 +46,13 @@ describe("typed checkboxes", () => {
     expect(getTexts(readFragment([...BRACKETS, CROSS, ...WORD], reading))).toEqual(["[x]", "Buy"]);
   });
 
+  it("restores a dropped x that touches a bracket", () => {
+    const patches = [...BRACKETS, createPatch(96, 36, 22, 20), ...WORD];
+    const reading = { 93: "[", 127: "]", ...WORD_READING };
+
+    expect(getTexts(readFragment(patches, reading))).toEqual(["[x]", "Buy"]);
+  });
+
   it("leaves a numbered reference as text", () => {
     const reading = { 93: "[", 110: "2", 127: "]", ...WORD_READING };
 
