@@ -61,6 +61,7 @@ describe("marks", () => {
     "✔️ ",
     "☒ ",
     "× ",
+    "x ",
     "[x ",
     "x] ",
     "* [X] ",
@@ -77,6 +78,7 @@ describe("marks", () => {
     "*Urgent* call",
     "+1 for the plan",
     "X axis labels",
+    "x axis labels",
     "V2 launch",
     "一起吃饭",
     "口罩采购",
@@ -105,6 +107,9 @@ describe("owners", () => {
     ["Fix login @Jose\u0301", "Fix login", "Jose\u0301"],
     ["Fix login ＠Ｌｉｎ", "Fix login", "Lin"],
     ["Ask @Lin about the budget", "Ask about the budget", "Lin"],
+    ["Fix login @Lin/@Sam", "Fix login @Sam", "Lin"],
+    ["Fix login @Lin & @Sam", "Fix login @Sam", "Lin"],
+    ["@张伟负责跟进合同", "负责跟进合同", "张伟"],
     ["@Lin修复登录", "修复登录", "Lin"],
     ["修复登录 负责人：@欧阳娜娜", "修复登录", "欧阳娜娜"],
     ["修复登录 @产品设计团队", "修复登录", "产品设计团队"],
@@ -160,6 +165,14 @@ describe("due dates", () => {
     "3月4日截止",
     "截止日期：3/4",
     "DDL 3月4",
+    "by EOD 3/4",
+    "no later than Mar 4",
+    "by the 4th of March",
+    "3/4 (Thu)",
+    "3月4日（周四）前",
+    "完成时间：3月4日",
+    "截止3.4",
+    "due 3-4",
   ])("reads %j", (date) => {
     expect(parse(`Send report ${date}`)).toEqual(createItem("Send report", { dueDate: MARCH_4 }));
   });
@@ -202,6 +215,12 @@ describe("due dates", () => {
     );
   });
 
+  it("leaves the preposition before a date out of a Chinese owner", () => {
+    expect(parse("请@小林在3月4日前提交报告")).toEqual(
+      createItem("请提交报告", { owner: "小林", dueDate: MARCH_4 }),
+    );
+  });
+
   it.each([
     "Move launch from 3/4 to 3/8",
     "Offsite 3/4-3/8",
@@ -224,6 +243,12 @@ describe("due dates", () => {
     "Maybe 4 people",
     "3月5个版本",
     "Read ISBN 978-2027-03-04",
+    "Cut cost by 1/3",
+    "Finish part 1/2",
+    "已完成 2/3",
+    "成本降低1/3",
+    "提交报告 明年3月4日",
+    "Invoice due 3-4 days after delivery",
   ])("finds no due date in %j", (line) => {
     expect(parse(line)).toEqual(createItem(line));
   });

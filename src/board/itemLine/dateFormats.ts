@@ -114,4 +114,15 @@ export const DATE_FORMATS: DateFormat[] = [
       mayBeQuantity: !year && isCommonFraction(month, day),
     }),
   },
+  {
+    // 截止3.15, due 3-15. Without the cue word, or before a unit, these are versions and ranges.
+    pattern:
+      /(?<=(?:\b(?:due|deadline|ddl)|截止(?:日期|时间)?) ?:? ?)(\d\d?)[.-](\d\d?)(?! ?[a-z\d天周个点月])/gi,
+    readParts: ([, month, day]) => ({
+      year: null,
+      month: Number(month),
+      day: Number(day),
+      mayBeQuantity: false,
+    }),
+  },
 ];

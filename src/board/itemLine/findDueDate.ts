@@ -23,11 +23,19 @@ interface Candidate extends DueDateMatch {
 const DATE_CHARACTER = /[\d月]/;
 
 const WEEKDAY = "(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?";
-const ENGLISH_CUE = "\\b(?:due(?: date| by| on| before)?|deadline|by|before|until|till|eta|ddl)";
-const CHINESE_CUE = "(?:截止|截至|到期)(?:日期|时间|日|到|至|于)?|期限|最晚|最迟";
+const ENGLISH_CUE =
+  "\\b(?:due(?: date| by| on| before)?|deadline|by|before|until|till|no later than|eta|ddl)" +
+  "(?: eod| cob| end of day| the)?";
+const CHINESE_CUE = "(?:截止|截至|到期)(?:日期|时间|日|到|至|于)?|完成(?:日期|时间)|期限|最晚|最迟";
+/** 在 and 于 also end words, so they count only after a space, an auxiliary verb or an owner. */
+const PREPOSITION = "\\bon (?:the )?|(?<=^|[ 请需须要]|@[^ ]{2,4})[在于]";
 /** Group 1 is a cue word. "on" and a weekday belong to the date but do not mark it as a deadline. */
 const DATE_PREFIX = new RegExp(
-  `(?:(${ENGLISH_CUE}|${CHINESE_CUE}) ?:? ?|\\bon |(?<=^|[ 请需须要])[在于])?(?:\\b${WEEKDAY}\\.?,? )?$`,
+  `(?:(${ENGLISH_CUE}|${CHINESE_CUE}) ?:? ?|${PREPOSITION})?(?:\\b${WEEKDAY}\\.?,? )?$`,
+  "i",
+);
+const WEEKDAY_SUFFIX = new RegExp(
+  `^ ?\\((?:${WEEKDAY}\\.?|(?:周|星期)?[一二三四五六日天])\\)`,
   "i",
 );
 /** 前 also starts nouns and verbs, such as 前端 and 前往. */
@@ -36,10 +44,16 @@ const CUE_SUFFIX =
 
 /** The date would be the tail of a number, path, file name, version, range or owner. */
 const ATTACHED_BEFORE = /([\d/_#$¥€£=@]|\w[-.]|\d[~:]|\bv|\b(version|ver\.?) )$/i;
+/** The date is not in the reference year. */
+const RELATIVE_YEAR = /[明后去]年 ?$/;
 /** The date would be the head of a number, word, path, file name, time or range. */
 const ATTACHED_AFTER = /^([\w/%"]|[-.]\w|[~:]\d)/;
 const CHINESE_RANGE_END = /^[-~至到]\d{1,2}[日号]/;
 const PARTITIVE = /^( of\b| ?的)/;
+/** Words that introduce a fraction, as in "cut cost by 1/3", "part 1/2" and "已完成 2/3". */
+const ENGLISH_FRACTION_LEAD =
+  /\b((cut|reduce|lower|shrink|increase|raise|grow) (\S+ ){0,2}by|part|rated|scored) $/i;
+const CHINESE_FRACTION_LEAD = /(^进度:?|^完成|已完成|完成了|(减少|降低|缩短|增加|提升|提高)了?) ?$/;
 const WORD = /^ ?[A-Za-z\u3400-\u9fff]/;
 /** Words that follow a date and are never counted by a fraction. */
 const LINK_WORD =
@@ -76,6 +90,11 @@ function isQuantity(date: WrittenDate, hasCue: boolean): boolean {
   if (date.year === null && /\/\d+$/.test(date.text) && PARTITIVE.test(date.textAfter)) {
     return true;
   }
+  const followsFractionLead =
+    ENGLISH_FRACTION_LEAD.test(date.textBefore) || CHINESE_FRACTION_LEAD.test(date.textBefore);
+  if (date.mayBeQuantity && date.text.includes("/") && followsFractionLead) {
+    return true;
+  }
   const precedesNoun = WORD.test(date.textAfter) && !LINK_WORD.test(date.textAfter);
   const introducesItem = date.start === 0 && SENTENCE_START.test(date.textAfter);
   return date.mayBeQuantity && precedesNoun && !introducesItem && !hasCue;
@@ -83,15 +102,17 @@ function isQuantity(date: WrittenDate, hasCue: boolean): boolean {
 
 function createCandidate(date: WrittenDate, referenceYear: number): Candidate | null {
   const prefix = DATE_PREFIX.exec(date.textBefore);
-  const suffix = CUE_SUFFIX.exec(date.textAfter);
+  const weekdayLength = WEEKDAY_SUFFIX.exec(date.textAfter)?.[0].length ?? 0;
+  const suffix = CUE_SUFFIX.exec(date.textAfter.slice(weekdayLength));
   const hasCue = prefix?.[1] !== undefined || suffix !== null;
   const year = date.year ?? referenceYear;
-  if (!isExists(year, date.month - 1, date.day) || isQuantity(date, hasCue)) {
+  const isValid = isExists(year, date.month - 1, date.day) && !RELATIVE_YEAR.test(date.textBefore);
+  if (!isValid || isQuantity(date, hasCue)) {
     return null;
   }
   return {
     start: date.start - (prefix?.[0].length ?? 0),
-    end: date.end + (suffix?.[0].length ?? 0),
+    end: date.end + weekdayLength + (suffix?.[0].length ?? 0),
     dueDate: formatISO(new Date(year, date.month - 1, date.day), { representation: "date" }),
     hasCue,
   };

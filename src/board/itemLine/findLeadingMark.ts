@@ -24,6 +24,8 @@ const CHECKED_BOX_PATTERNS = [
   /^\( ?[xX×✕✗✘✓✔√] ?\)/,
   /^[☑☒✅✓✔✗✘❌]\ufe0f?/,
   /^[√×](?!\d)/,
+  // A letter x is a mark only before a capitalized word. "x axis" stays text.
+  /^x(?= [A-Z][a-z])/,
   // One bracket was not recognized.
   /^\[ ?[xX×√](?=[ \u3400-\u9fff][^\]]*$)/,
   /^[xX×√]\]/,

@@ -10,10 +10,13 @@ const HAN = "\\u3400-\\u9fff";
 /** Latin, Greek, Cyrillic, kana and Hangul letters, and combining accents. */
 const LETTER = "A-Za-zÀ-ÖØ-öø-\\u052f\\u1e00-\\u1eff\\u3041-\\u30fa\\u30fc\\uac00-\\ud7a3";
 const ALPHABETIC_NAME = `[${LETTER}][${LETTER}\\d_]*(?:[-.'’][${LETTER}][${LETTER}\\d_]*)*`;
-const CHINESE_NAME = `[${HAN}]+(?:·[${HAN}]+)*`;
+/** 负责 ("is responsible for") shows where the name ends in "@张伟负责跟进". */
+const CHINESE_NAME = `[${HAN}]{2,3}(?=负责(?!人))|[${HAN}]+(?:·[${HAN}]+)*`;
 const MENTION = new RegExp(`@(${ALPHABETIC_NAME}|${CHINESE_NAME})`, "g");
 
 const OWNER_LABEL = /(\b(owner|assignee|who) ?:|\bassigned to:?|(负责人|责任人) ?:?) ?$/i;
+/** Joins the owner to a second mention, which stays in the text. */
+const CONJUNCTION = /^ ?[/&+](?= ?@)/;
 const DOMAIN_SUFFIX = /\.(com|org|net|edu|gov|io|cn|co|uk|dev)$/i;
 const TIME_WORD = /^(noon|midnight)$/;
 /** A Chinese personal name has at most four characters. */
@@ -46,9 +49,15 @@ export function findOwner(foldedLine: string): OwnerMatch | null {
     const name = match[1];
     const end = match.index + match[0].length;
     const textBefore = getTextBefore(foldedLine, match.index);
-    if (isOwnerName(name) && !isAddress(name, textBefore, getTextAfter(foldedLine, end))) {
+    const textAfter = getTextAfter(foldedLine, end);
+    if (isOwnerName(name) && !isAddress(name, textBefore, textAfter)) {
       const labelLength = OWNER_LABEL.exec(textBefore)?.[0].length ?? 0;
-      return { start: match.index - labelLength, end, nameSpan: { start: match.index + 1, end } };
+      const conjunctionLength = CONJUNCTION.exec(textAfter)?.[0].length ?? 0;
+      return {
+        start: match.index - labelLength,
+        end: end + conjunctionLength,
+        nameSpan: { start: match.index + 1, end },
+      };
     }
   }
   return null;
