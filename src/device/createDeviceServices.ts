@@ -6,6 +6,7 @@ import { clipboard } from "./clipboard";
 import { createImageProcessor } from "./createImageProcessor";
 import { createReminderStore } from "./createReminderStore";
 import { createTextRecognizer } from "./createTextRecognizer";
+import { isDiskFull } from "./diskSpace";
 import { imageStore } from "./imageStore";
 import { openDatabase } from "./openDatabase";
 import { photoPicker } from "./photoPicker";
@@ -15,7 +16,7 @@ import { systemSettings } from "./systemSettings";
 export function createDeviceServices(): Services {
   const imageProcessor = createImageProcessor();
   return {
-    repository: createSqliteRepository(openDatabase),
+    repository: createSqliteRepository(openDatabase, isDiskFull),
     imageStore,
     imageProcessor,
     textRecognizer: createTextRecognizer(imageProcessor),

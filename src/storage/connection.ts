@@ -1,6 +1,6 @@
 import { compactIfPending } from "./compaction";
 import { runTransaction, translateSqliteError } from "./database";
-import type { SqlDatabase } from "./database";
+import type { DiskFullCheck, SqlDatabase } from "./database";
 import { migrateDatabase } from "./migrations";
 
 /**
@@ -24,7 +24,10 @@ export interface Connection {
   runInTransaction(task: Task<unknown>): Promise<void>;
 }
 
-export function createConnection(openDatabase: () => Promise<SqlDatabase>): Connection {
+export function createConnection(
+  openDatabase: () => Promise<SqlDatabase>,
+  isDiskFull: DiskFullCheck,
+): Connection {
   let database: SqlDatabase | null = null;
   let lastTask: Promise<unknown> = Promise.resolve();
 
@@ -47,7 +50,7 @@ export function createConnection(openDatabase: () => Promise<SqlDatabase>): Conn
         database ??= await openAndMigrate();
         return await task(database);
       } catch (error) {
-        throw translateSqliteError(error);
+        throw translateSqliteError(error, isDiskFull);
       }
     });
     lastTask = result.catch(() => undefined);

@@ -4,7 +4,7 @@ import * as captureQueries from "./captureQueries";
 import { eraseRows } from "./compaction";
 import { createConnection } from "./connection";
 import { selectNumber } from "./database";
-import type { SqlDatabase } from "./database";
+import type { DiskFullCheck, SqlDatabase } from "./database";
 import { selectSettings, updateSettings } from "./settingsQueries";
 import { captureTable } from "./tables";
 
@@ -17,8 +17,11 @@ const SELECT_CONTENT_BYTE_COUNT = `
   FROM pragma_page_count, pragma_freelist_count, pragma_page_size
 `;
 
-export function createSqliteRepository(openDatabase: () => Promise<SqlDatabase>): DataRepository {
-  const { open, run, runInTransaction } = createConnection(openDatabase);
+export function createSqliteRepository(
+  openDatabase: () => Promise<SqlDatabase>,
+  isDiskFull: DiskFullCheck = () => false,
+): DataRepository {
+  const { open, run, runInTransaction } = createConnection(openDatabase, isDiskFull);
 
   const erase = (deleteRows: (database: SqlDatabase) => Promise<unknown>) =>
     run((database) => eraseRows(database, () => deleteRows(database)));

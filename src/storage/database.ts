@@ -10,13 +10,20 @@ export interface SqlDatabase {
   closeAsync(): Promise<void>;
 }
 
+/** Asks the file system whether a lack of space explains `error`. */
+export type DiskFullCheck = (error: unknown) => boolean;
+
 /** expo-sqlite exposes no result code, so SQLITE_FULL is identified by its message. */
 const DISK_FULL_MESSAGE = "database or disk is full";
+/** SQLITE_CANTOPEN and SQLITE_IOERR, which a full disk causes when the journal is created or synced. */
+const FILE_ERROR_PATTERN = /unable to open database file|disk I\/O error/;
 
-/** Maps SQLITE_FULL to `StorageFullError` and returns any other error unchanged. */
-export function translateSqliteError(error: unknown): unknown {
-  const isDiskFull = String(error).includes(DISK_FULL_MESSAGE);
-  return isDiskFull ? new StorageFullError(DISK_FULL_MESSAGE, { cause: error }) : error;
+/** Maps an error caused by a full disk to `StorageFullError`, and returns any other unchanged. */
+export function translateSqliteError(error: unknown, isDiskFull: DiskFullCheck): unknown {
+  const message = String(error);
+  const isOutOfSpace =
+    message.includes(DISK_FULL_MESSAGE) || (FILE_ERROR_PATTERN.test(message) && isDiskFull(error));
+  return isOutOfSpace ? new StorageFullError(DISK_FULL_MESSAGE, { cause: error }) : error;
 }
 
 /** expo-sqlite's own transaction helpers replace SQLITE_FULL with the error of their rollback. */

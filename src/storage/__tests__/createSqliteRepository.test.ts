@@ -55,6 +55,30 @@ describe("on a full disk", () => {
 
     expect(await repository.getBoard("board")).toEqual(LARGE_DOCUMENT);
   });
+
+  it("deletes a board", async () => {
+    await repository.deleteBoard("board");
+
+    expect(await repository.getBoard("board")).toBeNull();
+  });
+});
+
+describe.each(["unable to open database file", "disk I/O error"])("the error %j", (message) => {
+  function failWrite({ isDiskFull }) {
+    jest.spyOn(database, "runAsync").mockRejectedValue(new Error(message));
+    return createSqliteRepository(
+      async () => database,
+      () => isDiskFull,
+    ).deleteBoard("board");
+  }
+
+  it("becomes StorageFullError when the disk has no space", async () => {
+    await expect(failWrite({ isDiskFull: true })).rejects.toThrow(StorageFullError);
+  });
+
+  it("is unchanged when the disk has space", async () => {
+    await expect(failWrite({ isDiskFull: false })).rejects.toThrow(message);
+  });
 });
 
 it("writes and reads 1,000 items in a few calls", async () => {
