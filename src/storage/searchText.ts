@@ -1,7 +1,10 @@
 import type { Item } from "../types";
 
+/** Whether a space separates Chinese from its neighbor depends on the writer and the recognizer. */
+const SPACE_BESIDE_CHINESE = / (?=[\u3400-\u9fff])|(?<=[\u3400-\u9fff]) /g;
+
 /**
- * Folds character width, case and white space, since SQLite's own matching folds only ASCII case.
+ * Folds character width, case, white space and the curly quotes that the iOS keyboard types.
  * Upper case is the target because it also unifies "ß" with "ss" and the two forms of sigma.
  */
 export function normalizeSearchText(text: string): string {
@@ -9,6 +12,9 @@ export function normalizeSearchText(text: string): string {
     .normalize("NFKC")
     .toUpperCase()
     .replace(/[\s\0]+/g, " ")
+    .replace(SPACE_BESIDE_CHINESE, "")
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
     .trim();
 }
 
