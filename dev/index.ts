@@ -6,6 +6,7 @@ import "./chineseFonts.css";
 import { createPreviewServices } from "./createPreviewServices";
 import { preventScrollAfterLongPress } from "./preventScrollAfterLongPress";
 import { applyScenarios } from "./scenarios";
+import { waitForTabLock } from "./waitForTabLock";
 
 const scenarioNames = new URLSearchParams(window.location.search).getAll("scenario");
 const services = applyScenarios(createPreviewServices(), scenarioNames);
@@ -14,4 +15,4 @@ const services = applyScenarios(createPreviewServices(), scenarioNames);
 Object.assign(window, { services });
 
 preventScrollAfterLongPress();
-registerRootComponent(() => createElement(App, { services }));
+void waitForTabLock().then(() => registerRootComponent(() => createElement(App, { services })));

@@ -140,3 +140,14 @@ test("discarding the only capture leaves no image and shows the empty state", as
   await expect(page.getByText("No boards yet")).toBeVisible();
   expect(await listImages(page)).toEqual([]);
 });
+
+test("a second tab of the preview waits until the first is closed", async ({ page, context }) => {
+  await openApp(page);
+  const secondPage = await context.newPage();
+  await secondPage.goto("/");
+  await expect(secondPage.getByText("open in another tab")).toBeVisible();
+
+  await page.close();
+
+  await expect(secondPage.getByText("No boards yet")).toBeVisible();
+});
