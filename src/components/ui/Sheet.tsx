@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import {
   createStylesHook,
   durationsMs,
@@ -72,6 +73,9 @@ function SheetFrame({
   const fadeIn = useFadeInStyle();
   const insets = useSafeAreaInsets();
   const { isCompact, isShort, gutter } = useWindowLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // On a phone in landscape, the keyboard leaves room for the field only.
+  const isContentOnly = isShort && isKeyboardVisible;
   const verticalMargin = isShort ? spacing.sm : gutter;
   const margins = {
     marginTop: insets.top + verticalMargin,
@@ -90,8 +94,13 @@ function SheetFrame({
       />
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.fill}>
         <View style={[styles.frame, margins]}>
-          <View onAccessibilityEscape={onClose} style={[styles.sheet, { maxWidth }]}>
-            <View style={[styles.titleRow, sidePadding]}>
+          <View
+            // VoiceOver's escape gesture follows native parents, which view flattening would bypass.
+            collapsable={false}
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, { maxWidth }]}
+          >
+            <View style={[styles.titleRow, sidePadding, isContentOnly && styles.hidden]}>
               <Text
                 role="heading"
                 variant={isCompact ? "subheading" : "heading"}
@@ -119,7 +128,7 @@ function SheetFrame({
             ) : (
               <View style={[styles.content, styles.scrollView, sidePadding]}>{children}</View>
             )}
-            {footer && <View style={[styles.footer, sidePadding]}>{footer}</View>}
+            {footer && !isContentOnly && <View style={[styles.footer, sidePadding]}>{footer}</View>}
           </View>
         </View>
       </KeyboardAvoidingView>
@@ -129,6 +138,7 @@ function SheetFrame({
 
 const useStyles = createStylesHook((colors) => ({
   fill: { flex: 1 },
+  hidden: { display: "none" },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   frame: { flex: 1, alignItems: "center", justifyContent: "center", pointerEvents: "box-none" },
   sheet: {

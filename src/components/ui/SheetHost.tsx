@@ -19,6 +19,9 @@ type SetSheet = (id: string, entry: SheetEntry | null) => void;
 
 const SetSheetContext = createContext<SetSheet>(() => undefined);
 
+/** False until the native modal has been presented. */
+export const IsModalShownContext = createContext(false);
+
 /** Renders `entry` in the shared modal for as long as the calling component is mounted. */
 export function useSheetEntry(entry: SheetEntry): void {
   const id = useId();
@@ -50,29 +53,41 @@ export function SheetHost({ children }: { children: ReactNode }) {
   return (
     <SetSheetContext value={setSheet}>
       {children}
-      {topEntry ? (
-        <Modal
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          animationType="none"
-          supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
-          aria-label={topEntry.title}
-          onRequestClose={topEntry.onRequestClose}
-        >
-          <GestureHandlerRootView style={styles.fill}>
-            {[...entriesById].map(([id, entry]) => (
-              <View key={id} style={entry === topEntry ? styles.fill : styles.hidden}>
-                {entry.content}
-              </View>
-            ))}
-            <ToastViewport isOverSheet />
-          </GestureHandlerRootView>
-        </Modal>
-      ) : (
-        <ToastViewport />
-      )}
+      {topEntry ? <SheetModal entriesById={entriesById} topEntry={topEntry} /> : <ToastViewport />}
     </SetSheetContext>
+  );
+}
+
+interface SheetModalProps {
+  entriesById: Map<string, SheetEntry>;
+  topEntry: SheetEntry;
+}
+
+function SheetModal({ entriesById, topEntry }: SheetModalProps) {
+  const [isShown, setIsShown] = useState(false);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+      aria-label={topEntry.title}
+      onShow={() => setIsShown(true)}
+      onRequestClose={topEntry.onRequestClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <IsModalShownContext value={isShown}>
+          {[...entriesById].map(([id, entry]) => (
+            <View key={id} style={entry === topEntry ? styles.fill : styles.hidden}>
+              {entry.content}
+            </View>
+          ))}
+        </IsModalShownContext>
+        <ToastViewport isOverSheet />
+      </GestureHandlerRootView>
+    </Modal>
   );
 }
 

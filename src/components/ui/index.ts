@@ -16,6 +16,7 @@ export * from "./ProgressBar";
 export * from "./Screen";
 export * from "./SegmentedControl";
 export * from "./Sheet";
+export * from "./SheetTextField";
 export * from "./Skeleton";
 export * from "./StepIndicator";
 export * from "./SwitchRow";

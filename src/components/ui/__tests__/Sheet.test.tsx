@@ -1,8 +1,9 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { useState } from "react";
-import { Modal } from "react-native";
+import { Dimensions, Modal, TextInput } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
-import { Button, ConfirmDialog, MenuSheet, Sheet, Text, useToast } from "..";
+import { Button, ConfirmDialog, MenuSheet, Sheet, SheetTextField, Text, useToast } from "..";
 import { renderWithProviders } from "../../../../test/support/renderWithProviders";
 
 function MenuThenDialog() {
@@ -76,4 +77,48 @@ it("ignores the system back action when it is not dismissible", () => {
   fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
 
   expect(onClose).not.toHaveBeenCalled();
+});
+
+it("focuses its field only after the native modal is shown", () => {
+  const focus = TextInput.prototype.focus.mockClear();
+  renderWithProviders(
+    <Sheet title="Owner" onClose={jest.fn()}>
+      <SheetTextField label="Name" />
+    </Sheet>,
+  );
+  expect(focus).not.toHaveBeenCalled();
+
+  fireEvent(screen.UNSAFE_getByType(Modal), "show");
+
+  expect(focus).toHaveBeenCalledTimes(1);
+});
+
+describe("with the keyboard open", () => {
+  const getKeyboardState = useKeyboardState.getMockImplementation();
+  const initialWindow = Dimensions.get("window");
+
+  function renderInWindow(size) {
+    Dimensions.set({ window: { ...initialWindow, ...size } });
+    useKeyboardState.mockImplementation((select) => select({ isVisible: true }));
+    renderSheet({ footer: <Button label="Save" /> });
+  }
+
+  afterEach(() => {
+    screen.unmount();
+    useKeyboardState.mockImplementation(getKeyboardState);
+    Dimensions.set({ window: initialWindow });
+  });
+
+  it("leaves only its content on a phone in landscape", () => {
+    renderInWindow({ width: 844, height: 390 });
+
+    expect(screen.getByText("Content")).toBeOnTheScreen();
+    expect(screen.queryAllByRole("button")).toEqual([]);
+  });
+
+  it("keeps its buttons on a tablet", () => {
+    renderInWindow({ width: 1180, height: 820 });
+
+    expect(screen.getByRole("button", { name: "Save" })).toBeOnTheScreen();
+  });
 });
