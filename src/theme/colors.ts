@@ -1,8 +1,10 @@
 export const lightColors = {
   background: "#F6F7F9",
   surface: "#FFFFFF",
-  /** Chips, kanban columns, tracks and skeletons. */
+  /** Kanban columns, tracks and skeletons. */
   surfaceMuted: "#E9EDF3",
+  /** Translucent, so that a chip also stands out on a highlighted row. */
+  chip: "rgba(45, 80, 135, 0.11)",
   border: "#E2E8F0",
   /** Outlines of controls, at 3:1 or more against `surface`. */
   borderStrong: "#75859E",
@@ -44,6 +46,7 @@ export const darkColors: Colors = {
   background: "#0B1120",
   surface: "#171F31",
   surfaceMuted: "#232D42",
+  chip: "rgba(160, 185, 235, 0.12)",
   border: "#2B364D",
   borderStrong: "#7686A1",
   text: "#F1F5F9",
@@ -93,9 +96,9 @@ export const AVATAR_COLORS = [
   "#6D28D9",
   "#0F766E",
   "#B45309",
-  "#0E7490",
+  "#0369A1",
   "#15803D",
-  "#4338CA",
+  "#57534E",
   "#B91C1C",
 ];
 export const AVATAR_TEXT_COLOR = "#FFFFFF";

@@ -1,7 +1,7 @@
 import type { ColorName } from "../../theme";
 
 export const TONES = {
-  neutral: { background: "surfaceMuted", foreground: "textSecondary" },
+  neutral: { background: "chip", foreground: "textSecondary" },
   primary: { background: "primarySoft", foreground: "primary" },
   accent: { background: "primary", foreground: "onPrimary" },
   success: { background: "successSoft", foreground: "success" },

@@ -1,6 +1,8 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
+import { assignOwnerColors } from "../../board/owners";
 import { getRestorableItems } from "../../board/permanentChanges";
+import { AVATAR_COLORS } from "../../theme/colors";
 import type { BoardDocument, Column, Item } from "../../types";
 import type { BoardState } from "./boardSlice";
 
@@ -34,6 +36,9 @@ export const selectSaveError = (state: State) => state.board.saveError;
 export const selectHasPendingSave = (state: State) =>
   !state.board.isSaveDiscarded && selectBoardDocument(state) !== state.board.savedDocument;
 
+export const selectHasUnsavedTitle = (state: State) =>
+  !state.board.isSaveDiscarded && state.board.isTitleTooLong;
+
 /** Undo steps keep old item arrays alive, so the default WeakMap cache would keep an index of each. */
 const LATEST_RESULT_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
@@ -55,6 +60,15 @@ export const selectItemCount = (state: State) => selectItems(state).length;
 export const selectCheckedCount = (state: State) =>
   selectItems(state).filter((item) => item.checked).length;
 export const selectLastEdit = (state: State) => state.board.history?.undoSteps.at(-1)?.edit;
+
+const selectColorsByOwner = createSelector(
+  [selectItems],
+  (items) => assignOwnerColors(items, AVATAR_COLORS),
+  LATEST_RESULT_ONLY,
+);
+
+export const selectOwnerColor = (state: State, owner: string): string =>
+  selectColorsByOwner(state).get(owner) ?? AVATAR_COLORS[0];
 
 const selectItemIdsByColumnId = createSelector(
   [selectItems],

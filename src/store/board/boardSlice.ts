@@ -18,6 +18,8 @@ export interface BoardState {
   saveError: SaveError | null;
   /** Suppresses saving until the next change. */
   isSaveDiscarded: boolean;
+  /** The title field holds text that is too long to store. */
+  isTitleTooLong: boolean;
 }
 
 const initialState: BoardState = {
@@ -25,6 +27,7 @@ const initialState: BoardState = {
   savedDocument: null,
   saveError: null,
   isSaveDiscarded: false,
+  isTitleTooLong: false,
 };
 
 /**
@@ -77,6 +80,9 @@ export const boardSlice = createSlice({
     sourceLinksReplaced: (state, { payload }: PayloadAction<Record<string, string[]>>) =>
       updateHistory(state, (history) => replaceSourceLinks(history, payload)),
 
+    titleValidated: (state, { payload }: PayloadAction<{ isTooLong: boolean }>) => {
+      state.isTitleTooLong = payload.isTooLong;
+    },
     saveSucceeded: (state, { payload: document }: PayloadAction<BoardDocument>) => {
       state.savedDocument = document;
       state.saveError = null;
@@ -103,6 +109,7 @@ export const {
   reminderLinked,
   boardExported,
   sourceLinksReplaced,
+  titleValidated,
   saveSucceeded,
   saveFailed,
   saveDiscarded,
