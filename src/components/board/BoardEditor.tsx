@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useBoardSource } from "../../hooks/useBoardSource";
+import { useIsKeyboardVisible } from "../../hooks/useIsKeyboardVisible";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
-import { flushSave, selectBoardDocument } from "../../store/board";
+import { flushSave, selectBoardDocument, selectHasUnsavedTitle } from "../../store/board";
 import { spacing, useWindowLayout } from "../../theme";
 import { SourcePanel } from "../source/SourcePanel";
 import { SourceSheet } from "../source/SourceSheet";
@@ -36,6 +37,8 @@ export function BoardEditor({ onBack, onReviewText }: BoardEditorProps) {
   useBoardSource(() => actions.showUndoToast(t("source.boardCorrected")));
   const layout = useAppSelector((state) => selectBoardDocument(state)?.board.layout);
   const captureId = useAppSelector((state) => selectBoardDocument(state)?.board.captureId);
+  const hasUnsavedTitle = useAppSelector(selectHasUnsavedTitle);
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   if (layout === undefined) {
     return null;
@@ -46,8 +49,9 @@ export function BoardEditor({ onBack, onReviewText }: BoardEditorProps) {
   const panelGap = layout === "kanban" ? spacing.lg : 0;
   const panelSpace = isPanelOpen ? panelGap + SOURCE_PANEL_WIDTH + gutter : 0;
   const boardWidth = windowWidth - insets.left - insets.right - panelSpace;
+  const isTypingItem = isKeyboardVisible && Boolean(selection?.caretPosition);
   // On a phone in landscape, the keyboard leaves room for the item only.
-  const isHeadingHidden = isShort && Boolean(selection?.caretPosition);
+  const isHeadingHidden = isShort && isTypingItem && !hasUnsavedTitle;
   const reviewText = captureId
     ? () => {
         void dispatch(flushSave());

@@ -1,12 +1,12 @@
-import { useContext, useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 
+import { useIsKeyboardVisible } from "../../../hooks/useIsKeyboardVisible";
 import { useAppDispatch } from "../../../hooks/useStore";
 import { editBoard } from "../../../store/board";
-import { SelectionContext } from "../editorContext";
 import type { ItemVariant } from "../item/itemVariants";
 import { createDragController } from "./createDragController";
 import { DragContext, DragControllerContext } from "./dragContext";
@@ -16,7 +16,7 @@ import { LiftedItem } from "./LiftedItem";
 /** Lets items be dragged within and between the item lists that it contains. */
 export function DragArea({ variant, children }: { variant: ItemVariant; children: ReactNode }) {
   const dispatch = useAppDispatch();
-  const isEditingText = Boolean(useContext(SelectionContext)?.caretPosition);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const touchOrigin = useSharedValue({ x: 0, y: 0 });
   const translation = useSharedValue({ x: 0, y: 0 });
   const [drag, setDrag] = useState<Drag | null>(null);
@@ -28,10 +28,10 @@ export function DragArea({ variant, children }: { variant: ItemVariant; children
       onDrop: (itemId, position) => dispatch(editBoard({ type: "moveItem", itemId, position })),
     }),
   );
-  // In a text field, a long press moves the caret.
+  // During typing, a long press moves the caret.
   const gesture = useMemo(
-    () => controller.createLongPressGesture().enabled(!isEditingText),
-    [controller, isEditingText],
+    () => controller.createLongPressGesture().enabled(!isKeyboardVisible),
+    [controller, isKeyboardVisible],
   );
 
   useEffect(() => controller.cancelDrag, [controller]);

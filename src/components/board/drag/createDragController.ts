@@ -1,6 +1,7 @@
 // The lifted item and edge scrolling follow the finger on the UI thread. The JS thread only samples
 // the finger's position to choose the drop target, so a slow render never delays the finger.
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import { Keyboard } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import type { PanGesture } from "react-native-gesture-handler";
 import type { SharedValue } from "react-native-reanimated";
@@ -73,6 +74,8 @@ export function createDragController({
         const target = { columnId: list.columnId, index, listTop: list.getOrigin().y };
         setDrag({ itemId, startFrame, startPoint, areaSize, target });
         sampleTimer = setInterval(updateTarget, TARGET_SAMPLE_INTERVAL_MS);
+        // The keyboard would cover the edge that scrolls the list.
+        Keyboard.dismiss();
         impactAsync(ImpactFeedbackStyle.Medium).catch(() => undefined);
       }
     }
