@@ -126,6 +126,51 @@ describe("typing", () => {
   });
 });
 
+describe("with an over-long title", () => {
+  beforeEach(async () => {
+    await openBoard();
+    await press("Plan");
+    await typeText("Board title", "x".repeat(121));
+  });
+
+  it("does not claim to be saved", () => {
+    expect(screen.getByText("Not saved")).toBeOnTheScreen();
+  });
+
+  it("asks before leaving", async () => {
+    await goBack();
+
+    expect(screen.getByText(/The title is over 120 characters/)).toBeOnTheScreen();
+    expect(getRouteName()).toBe("Board");
+  });
+
+  it("saves the other edits when leaving is confirmed", async () => {
+    await editItem("Book room", "Book hall");
+    await goBack();
+
+    await press("Leave");
+
+    expect(getRouteName()).toBe("History");
+    expect(await readTexts()).toEqual(["Book hall", "Send notes"]);
+  });
+
+  it("leaves without asking once the title is shortened", async () => {
+    await typeText("Board title", "x".repeat(120));
+
+    await goBack();
+
+    expect(getRouteName()).toBe("History");
+  });
+
+  it("leaves without asking once the board is deleted", async () => {
+    await press("Delete board");
+
+    await press("Delete");
+
+    expect(getRouteName()).toBe("History");
+  });
+});
+
 describe("flush points", () => {
   it("saves an edit made just before the system's back action", async () => {
     await openBoard();

@@ -10,6 +10,10 @@ export interface DateFormat {
   formatFullDate(date: Date): string;
   /** "Apr 5", with the year when it is not the current one. */
   formatDay(date: Date): string;
+  /** "Apr 2027". */
+  formatMonth(date: Date): string;
+  /** "Mo". */
+  formatWeekday(date: Date): string;
   /** "10:42", in the device's 12- or 24-hour clock. */
   formatTime(date: Date): string;
   /** "Today, 10:42", "Yesterday", or the day. */
@@ -32,6 +36,14 @@ export function useDateFormat(): DateFormat {
         : formatFullDate(date);
     }
 
+    function formatMonth(date: Date) {
+      return format(date, t("common.dates.monthPattern"), options);
+    }
+
+    function formatWeekday(date: Date) {
+      return format(date, "EEEEEE", options);
+    }
+
     function formatTime(date: Date) {
       return format(date, getCalendars()[0].uses24hourClock ? "HH:mm" : "p", options);
     }
@@ -43,6 +55,6 @@ export function useDateFormat(): DateFormat {
       return isYesterday(date) ? t("common.dates.yesterday") : formatDay(date);
     }
 
-    return { formatFullDate, formatDay, formatTime, formatRecentDate };
+    return { formatFullDate, formatDay, formatMonth, formatWeekday, formatTime, formatRecentDate };
   }, [t, i18n.language]);
 }

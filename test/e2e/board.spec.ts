@@ -121,6 +121,45 @@ test.describe("item actions", () => {
     await expectItem(page, 1).toMatchObject({ owner: "Lin" });
   });
 
+  test("a typed owner survives a tap outside the sheet", async ({ page }) => {
+    await getButton(getItem(page, "Book room"), "Add owner").tap();
+    await expect(page.getByRole("textbox", { name: "Name" })).toBeFocused();
+    await page.keyboard.type("Pri");
+    await page.touchscreen.tap(20, 400);
+    await getButton(getSheet(page), "Keep editing").tap();
+    await page.getByRole("textbox", { name: "Name" }).press("Enter");
+
+    await expectItem(page, 1).toMatchObject({ owner: "Pri" });
+  });
+
+  test("the calendar marks the due date as selected", async ({ page }) => {
+    await getButton(page, "Overdue, due Mar 4, 2025").tap();
+
+    await expect(getSheet(page).getByRole("radio", { checked: true })).toHaveAccessibleName(
+      "Mar 4, 2025",
+    );
+  });
+
+  test("the calendar pages by year and by month", async ({ page }) => {
+    await getButton(page, "Overdue, due Mar 4, 2025").tap();
+    await getButton(page, "Next year").tap();
+    await getButton(page, "Previous month").tap();
+    await page.getByRole("radio", { name: "Feb 14, 2026" }).tap();
+
+    await expectItem(page, 0).toMatchObject({ dueDate: "2026-02-14" });
+  });
+
+  test("a long press drags an item while a field is focused without a keyboard", async ({
+    page,
+  }) => {
+    await getButton(page, "Book room").tap();
+    const start = await getCenter(getItem(page, "Send notes"));
+    const end = await getCenter(getItem(page, "Order markers"));
+    await dragByTouch(page, start, { x: start.x, y: end.y - 20 }, { holdMs: HOLD_MS });
+
+    await expectTexts(page).toEqual(["Send notes", "Order markers", "Book room"]);
+  });
+
   test("Clear removes the due date", async ({ page }) => {
     await getButton(page, "Overdue, due Mar 4, 2025").tap();
     await getButton(getSheet(page), "Clear").tap();
@@ -169,7 +208,7 @@ for (const timezoneId of ["America/Los_Angeles", "Asia/Shanghai"]) {
     test("a picked due date is the day that was tapped", async ({ page }) => {
       await openBoard(page, PLAN);
       await getButton(page, "Overdue, due Mar 4, 2025").tap();
-      await getButton(getSheet(page), "9").tap();
+      await page.getByRole("radio", { name: "Mar 9, 2025" }).tap();
 
       await expect(getButton(page, "Overdue, due Mar 9, 2025")).toBeVisible();
       await expectItem(page, 0).toMatchObject({ dueDate: "2025-03-09" });

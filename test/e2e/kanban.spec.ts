@@ -88,6 +88,7 @@ test("Move to puts a card at the end of the chosen column", async ({ page }) => 
 
 test("a column is renamed", async ({ page }) => {
   await chooseColumnAction(page, "QA", "Rename column");
+  await expect(page.getByRole("textbox", { name: "Column name" })).toBeFocused();
   await page.keyboard.type("测试\n");
 
   await expectColumnNames(page).toContain("测试");

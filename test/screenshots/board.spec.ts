@@ -114,7 +114,10 @@ test("kanban", async ({ page }) => {
   await getButton(getSheet(page), "Rename column").tap();
   await page.getByRole("textbox", { name: "Column name" }).fill("Waiting for an answer ".repeat(3));
   await recordState(page, "board-column-name-too-long");
+
   await closeSheet(page);
+  await recordState(page, "board-discard-name");
+  await getButton(getSheet(page), "Discard").tap();
 
   await chooseItemAction(page, "Rotate API keys", "Move to");
   await recordState(page, "board-move-to");
@@ -149,6 +152,16 @@ test("long values", async ({ page }) => {
 
   await getItemField(page).fill("A very long pasted paragraph. ".repeat(40));
   await recordState(page, "board-text-too-long");
+});
+
+test("title too long", async ({ page }) => {
+  await openCapturedBoard(page, CHECKLIST);
+  await getButton(page, CHECKLIST.board.title).tap();
+  await page.getByRole("textbox", { name: "Board title" }).fill("Quarterly planning ".repeat(7));
+  await recordState(page, "board-title-too-long");
+
+  await getButton(page, "Back").tap();
+  await recordState(page, "board-leave-title");
 });
 
 test("empty board", async ({ page }) => {

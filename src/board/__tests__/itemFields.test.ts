@@ -1,5 +1,5 @@
-import { isOverdue } from "../dueDate";
-import { normalizeOwner, suggestOwners } from "../owners";
+import { formatDateOnly, getCalendarWeeks, isOverdue } from "../dueDate";
+import { assignOwnerColors, normalizeOwner, suggestOwners } from "../owners";
 import { getExcessLength, splitIntoChunks } from "../textLength";
 import { getTextSegments } from "../textSegments";
 
@@ -31,6 +31,41 @@ describe("owners", () => {
   it("drops a typed at sign", () => {
     expect(normalizeOwner("＠张敏")).toBe("张敏");
   });
+});
+
+describe("owner colours", () => {
+  const assignColors = (owners, palette) =>
+    assignOwnerColors(
+      owners.map((owner) => ({ owner })),
+      palette,
+    );
+
+  it("differ while the palette has unused colours", () => {
+    const colorsByOwner = assignColors(["Priya", "Raj", "Wei", "Raj"], ["a", "b", "c", "d"]);
+
+    expect(new Set(colorsByOwner.values()).size).toBe(3);
+  });
+
+  it("do not depend on the order of the items", () => {
+    expect(assignColors(["Priya", "Raj"], ["a", "b"])).toEqual(
+      assignColors(["Raj", "Priya"], ["a", "b"]),
+    );
+  });
+
+  it("repeat once the palette is used up", () => {
+    expect([...assignColors(["Priya", "Raj"], ["a"]).values()]).toEqual(["a", "a"]);
+  });
+});
+
+it.each([
+  [0, "2027-08-01", "2027-09-11"],
+  [1, "2027-07-26", "2027-09-05"],
+])("shows August with weekStartsOn %s from %s to %s", (weekStartsOn, firstDay, lastDay) => {
+  const days = getCalendarWeeks(new Date(2027, 7, 15), weekStartsOn)
+    .flat()
+    .map(formatDateOnly);
+
+  expect([days.at(0), days.at(-1)]).toEqual([firstDay, lastDay]);
 });
 
 describe("overdue dates", () => {

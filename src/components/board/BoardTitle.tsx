@@ -1,10 +1,10 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { collapseWhitespace, getExcessLength } from "../../board/textLength";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
-import { editBoard, selectTitle } from "../../store/board";
+import { editBoard, selectTitle, titleValidated } from "../../store/board";
 import { sizes, useWindowLayout } from "../../theme";
 import type { TextVariant } from "../../theme";
 import { MAX_LENGTHS } from "../../types";
@@ -52,6 +52,10 @@ function TitleInput({ title, variant, onDone }: TitleInputProps) {
   const [initialTitle] = useState(title);
   const { text, setDraft } = useDraftText(title);
   const isTooLong = getExcessLength(collapseWhitespace(text), MAX_LENGTHS.title) > 0;
+
+  useEffect(() => {
+    dispatch(titleValidated({ isTooLong }));
+  }, [dispatch, isTooLong]);
 
   function handleChangeText(typedText: string) {
     const typedTitle = collapseWhitespace(typedText) || initialTitle;

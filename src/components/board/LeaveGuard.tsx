@@ -8,21 +8,25 @@ import {
   discardPendingSave,
   flushSave,
   selectHasPendingSave,
+  selectHasUnsavedTitle,
   selectSaveError,
 } from "../../store/board";
+import { MAX_LENGTHS } from "../../types";
 import { ConfirmDialog } from "../ui";
 
-/** Saves before the Back button, Android's back or the iOS swipe leaves, and asks if that fails. */
+/** Saves before the Back button, Android's back or the iOS swipe leaves, and asks if edits would be lost. */
 export function LeaveGuard() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const hasPendingSave = useAppSelector(selectHasPendingSave);
+  const hasUnsavedTitle = useAppSelector(selectHasUnsavedTitle);
   const saveError = useAppSelector(selectSaveError);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasPendingSave, async ({ data: { action } }) => {
-    if (!(await dispatch(flushSave()))) {
+  usePreventRemove(hasPendingSave || hasUnsavedTitle, async ({ data: { action } }) => {
+    const isSaved = await dispatch(flushSave());
+    if (!isSaved || hasUnsavedTitle) {
       setBlockedAction(action);
     } else if (navigation.isFocused()) {
       // A second tap during the save finds the screen already left.
@@ -43,7 +47,7 @@ export function LeaveGuard() {
     <ConfirmDialog
       isDestructive
       title={t("board.leave.title")}
-      message={t(`board.leave.${saveError ?? "failed"}`)}
+      message={t(`board.leave.${saveError ?? "titleTooLong"}`, { maxLength: MAX_LENGTHS.title })}
       confirmLabel={t("board.leave.confirm")}
       cancelLabel={t("board.leave.cancel")}
       onConfirm={() => leaveWithoutSaving(blockedAction)}

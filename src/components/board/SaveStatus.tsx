@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAppSelector } from "../../hooks/useStore";
-import { selectHasPendingSave, selectSaveError } from "../../store/board";
+import { selectHasPendingSave, selectHasUnsavedTitle, selectSaveError } from "../../store/board";
 import { spacing } from "../../theme";
 import { Icon, MAX_BAR_FONT_SCALE, Text } from "../ui";
 
@@ -11,7 +11,7 @@ const STATUS_ICONS = { saved: "check", saving: "sync", unsaved: "error-outline" 
 export function SaveStatus() {
   const { t } = useTranslation();
   const status = useAppSelector((state) => {
-    if (selectSaveError(state) !== null) {
+    if (selectSaveError(state) !== null || selectHasUnsavedTitle(state)) {
       return "unsaved";
     }
     return selectHasPendingSave(state) ? "saving" : "saved";

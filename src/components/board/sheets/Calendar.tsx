@@ -1,71 +1,26 @@
-import { setHours } from "date-fns";
+import { addMonths, isSameMonth, isToday } from "date-fns";
+import type { Day } from "date-fns";
 import { getCalendars } from "expo-localization";
-import { useMemo } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import DateTimePicker from "react-native-ui-datepicker";
-import type { CalendarComponents } from "react-native-ui-datepicker";
+import { AccessibilityInfo, View } from "react-native";
 
-import { formatDateOnly, parseDateOnly } from "../../../board/dueDate";
-import { radii, sizes, spacing, typography, useColors } from "../../../theme";
-import type { Colors } from "../../../theme";
+import { formatDateOnly, getCalendarWeeks, parseDateOnly } from "../../../board/dueDate";
+import { useDateFormat } from "../../../i18n/useDateFormat";
+import { createStylesHook, radii, sizes, spacing } from "../../../theme";
 import type { DateOnly } from "../../../types";
-import { Icon, MAX_BAR_FONT_SCALE, Text } from "../../ui";
+import { IconButton, MAX_BAR_FONT_SCALE, Text, Touchable } from "../../ui";
 
-/** The picker converts its date between time zones. Noon stays on the same day throughout. */
-const NOON_HOUR = 12;
-const WEEKDAYS_HEIGHT = 32;
-const MAX_WEEK_COUNT = 6;
+const PAGE_BUTTONS = [
+  { name: "previousYear", icon: "keyboard-double-arrow-left", monthCount: -12 },
+  { name: "previousMonth", icon: "chevron-left", monthCount: -1 },
+  { name: "nextMonth", icon: "chevron-right", monthCount: 1 },
+  { name: "nextYear", icon: "keyboard-double-arrow-right", monthCount: 12 },
+] as const;
 
-/** Seven columns leave little room, so their labels scale less than other text. */
-const COMPONENTS: CalendarComponents = {
-  IconPrev: <Icon name="chevron-left" color="primary" />,
-  IconNext: <Icon name="chevron-right" color="primary" />,
-  Weekday: ({ name }) => (
-    <Text variant="small" color="textMuted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-      {name.min}
-    </Text>
-  ),
-  Day: ({ text, isSelected }) => (
-    <Text
-      variant="bodyMedium"
-      color={isSelected ? "onPrimary" : "text"}
-      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-    >
-      {text}
-    </Text>
-  ),
-};
-
-function createPickerStyles(colors: Colors) {
-  const cell = { borderRadius: radii.md };
-  const selectedCell = { backgroundColor: colors.primary };
-  const label = { ...typography.bodyMedium, color: colors.text };
-  const selector = {
-    minHeight: sizes.touchTarget,
-    justifyContent: "center",
-    paddingHorizontal: spacing.xs,
-  } as const;
-  const selectorLabel = { ...typography.labelLarge, color: colors.text };
-  const arrow = { padding: spacing.sm + 2 };
-  return {
-    button_prev: arrow,
-    button_next: arrow,
-    month_selector: selector,
-    year_selector: selector,
-    month_selector_label: selectorLabel,
-    year_selector_label: selectorLabel,
-    day: cell,
-    today: { borderWidth: 1.5, borderColor: colors.primary },
-    selected: selectedCell,
-    month: cell,
-    month_label: label,
-    selected_month: selectedCell,
-    selected_month_label: { color: colors.onPrimary },
-    year: cell,
-    year_label: label,
-    selected_year: selectedCell,
-    selected_year_label: { color: colors.onPrimary },
-  };
+/** expo-localization counts weekdays from 1 for Sunday, and date-fns from 0. */
+function getFirstWeekday(): Day {
+  return ((getCalendars()[0].firstWeekday ?? 1) - 1) as Day;
 }
 
 interface CalendarProps {
@@ -73,30 +28,111 @@ interface CalendarProps {
   onSelect: (date: DateOnly) => void;
 }
 
+/** Seven columns leave little room, so the labels scale less than other text. */
 export function Calendar({ date, onSelect }: CalendarProps) {
-  const { i18n } = useTranslation();
-  const colors = useColors();
-  const selectedDate = useMemo(
-    () => (date === null ? undefined : setHours(parseDateOnly(date), NOON_HOUR)),
-    [date],
-  );
-  // expo-localization counts weekdays from 1 for Sunday, and the picker from 0.
-  const firstDayOfWeek = (getCalendars()[0].firstWeekday ?? 1) - 1;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatMonth, formatWeekday } = useDateFormat();
+  const [month, setMonth] = useState(() => (date === null ? new Date() : parseDateOnly(date)));
+  const weeks = getCalendarWeeks(month, getFirstWeekday());
+
+  function showMonth(nextMonth: Date) {
+    setMonth(nextMonth);
+    AccessibilityInfo.announceForAccessibility(formatMonth(nextMonth));
+  }
 
   return (
-    <DateTimePicker
-      mode="single"
-      date={selectedDate}
-      locale={i18n.language}
-      firstDayOfWeek={firstDayOfWeek}
-      navigationPosition="right"
-      weekdaysHeight={WEEKDAYS_HEIGHT}
-      containerHeight={WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * sizes.touchTarget}
-      components={COMPONENTS}
-      styles={createPickerStyles(colors)}
-      onChange={({ date: pickedDate }) =>
-        pickedDate && onSelect(formatDateOnly(new Date(pickedDate.valueOf())))
-      }
-    />
+    <View>
+      <View style={styles.row}>
+        <Text variant="labelLarge" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.month}>
+          {formatMonth(month)}
+        </Text>
+        {PAGE_BUTTONS.map(({ name, icon, monthCount }) => (
+          <IconButton
+            key={name}
+            icon={icon}
+            label={t(`board.dueDate.${name}`)}
+            variant="plain"
+            onPress={() => showMonth(addMonths(month, monthCount))}
+          />
+        ))}
+      </View>
+      <View aria-hidden style={styles.row}>
+        {weeks[0].map((day) => (
+          <Text
+            key={day.getDay()}
+            variant="small"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.weekday}
+          >
+            {formatWeekday(day)}
+          </Text>
+        ))}
+      </View>
+      <View role="radiogroup" aria-label={formatMonth(month)}>
+        {weeks.map((days, weekIndex) => (
+          <View key={weekIndex} style={styles.row}>
+            {days.map((day) => (
+              <DayButton
+                key={day.getDay()}
+                day={day}
+                isInMonth={isSameMonth(day, month)}
+                isSelected={formatDateOnly(day) === date}
+                onPress={() => onSelect(formatDateOnly(day))}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+    </View>
   );
 }
+
+interface DayButtonProps {
+  day: Date;
+  isInMonth: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function DayButton({ day, isInMonth, isSelected, onPress }: DayButtonProps) {
+  const styles = useStyles();
+  const { formatFullDate } = useDateFormat();
+  const unselectedColor = isInMonth ? "text" : "textMuted";
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={formatFullDate(day)}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.day, isToday(day) && styles.today, isSelected && styles.selectedDay]}
+    >
+      <Text
+        variant={isInMonth ? "bodyMedium" : "caption"}
+        color={isSelected ? "onPrimary" : unselectedColor}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
+        {day.getDate()}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: { flexDirection: "row", alignItems: "center" },
+  month: { flex: 1 },
+  weekday: { flex: 1, paddingVertical: spacing.sm, textAlign: "center" },
+  day: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1.5,
+    borderColor: "transparent",
+    borderRadius: radii.md,
+  },
+  today: { borderColor: colors.primary },
+  selectedDay: { backgroundColor: colors.primary },
+}));

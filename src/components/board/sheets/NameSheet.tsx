@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { collapseWhitespace, getExcessLength } from "../../../board/textLength";
-import { Button, Sheet, TextField } from "../../ui";
+import { Button, ConfirmDialog, Sheet, SheetTextField } from "../../ui";
 
 interface NameSheetProps {
   title: string;
@@ -19,7 +19,7 @@ interface NameSheetProps {
   renderSuggestions?: (typedName: string) => ReactNode;
 }
 
-/** A sheet with one short text field, whose length limit applies on submit. */
+/** A sheet with one short text field. It checks the length on submit, and asks before discarding. */
 export function NameSheet({
   title,
   fieldLabel,
@@ -33,6 +33,8 @@ export function NameSheet({
 }: NameSheetProps) {
   const { t } = useTranslation();
   const [typedText, setTypedText] = useState<string | null>(null);
+  const [defaultText, setDefaultText] = useState(initialName);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const name = collapseWhitespace(typedText ?? initialName);
   const isTooLong = getExcessLength(name, maxLength) > 0;
 
@@ -42,10 +44,32 @@ export function NameSheet({
     }
   }
 
+  function requestClose() {
+    if (name === "" || name === initialName) {
+      onClose();
+    } else {
+      setDefaultText(name);
+      setIsConfirmingDiscard(true);
+    }
+  }
+
+  if (isConfirmingDiscard) {
+    return (
+      <ConfirmDialog
+        isDestructive
+        title={t("board.discard.title")}
+        message={t("board.discard.message", { name })}
+        confirmLabel={t("board.discard.confirm")}
+        cancelLabel={t("board.discard.cancel")}
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
   return (
     <Sheet
       title={title}
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <>
           {secondaryAction}
@@ -54,11 +78,10 @@ export function NameSheet({
       }
     >
       {/* Uncontrolled, because writing a value back would interrupt pinyin composition. */}
-      <TextField
+      <SheetTextField
         label={fieldLabel}
-        defaultValue={initialName}
-        autoFocus
-        selectTextOnFocus
+        defaultValue={defaultText}
+        selectTextOnFocus={defaultText === initialName}
         returnKeyType="done"
         errorMessage={isTooLong ? t("board.nameTooLong", { maxLength }) : undefined}
         onChangeText={setTypedText}
