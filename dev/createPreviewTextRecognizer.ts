@@ -10,11 +10,6 @@ import type { ImageProcessor, TextRecognizer } from "../src/types";
 const MODEL_ASSETS = { detector: detectorAsset, recognizer: recognizerAsset };
 /** scripts/prepareModels.ts copies this file to dev/public/, because Metro cannot bundle it. */
 const RUNTIME_PATH = "/onnxruntime/ort.wasm.bundle.min.mjs";
-const MAX_THREAD_COUNT = 4;
-
-function getThreadCount(): number {
-  return crossOriginIsolated ? Math.min(MAX_THREAD_COUNT, navigator.hardwareConcurrency) : 1;
-}
 
 function getAbsoluteUrl(url: string): string {
   return new URL(url, location.href).href;
@@ -23,9 +18,9 @@ function getAbsoluteUrl(url: string): string {
 async function loadRuntime(): Promise<InferenceRuntime> {
   const runtimeUrl = getAbsoluteUrl(RUNTIME_PATH);
   const runtime: typeof OnnxRuntime = await import(/* @metro-ignore */ runtimeUrl);
-  // The proxy runs inference in a worker, as the device does on a native thread.
+  // The proxy runs inference in a worker, as the device does on a native thread. The thread count
+  // stays at its default, half of the cores: idle threads spin, and would starve the image worker.
   runtime.env.wasm.proxy = true;
-  runtime.env.wasm.numThreads = getThreadCount();
   return {
     Tensor: runtime.Tensor,
     createSession: (modelName, options) => {
