@@ -56,9 +56,10 @@ function getItemFeatures(item: Item, referenceDate: Date): Set<string> {
 }
 
 function getSimilarity(lines: SourceLine[], itemFeatures: Set<string>): number {
-  const features = new Set(lines.flatMap((line) => line.features));
-  const sharedCount = [...features].filter((feature) => itemFeatures.has(feature)).length;
-  return sharedCount === 0 ? 0 : (2 * sharedCount) / (features.size + itemFeatures.size);
+  const features =
+    lines.length === 1 ? lines[0].features : [...new Set(lines.flatMap((line) => line.features))];
+  const sharedCount = features.filter((feature) => itemFeatures.has(feature)).length;
+  return sharedCount === 0 ? 0 : (2 * sharedCount) / (features.length + itemFeatures.size);
 }
 
 /** Maps each key that `getKeys` returns to the indexes of its lines. */

@@ -23,7 +23,7 @@ export function parseItemLine(line: string, referenceDate: Date): ParsedItemLine
 
   const fieldSpans = [date, owner].filter((span) => span !== null);
   return {
-    text: removeSpans(content, fieldSpans),
+    text: fieldSpans.length > 0 ? removeSpans(content, fieldSpans) : content,
     checked: mark?.checked ?? false,
     owner: owner ? foldedContent.slice(owner.nameSpan.start, owner.nameSpan.end) : "",
     dueDate: date?.dueDate ?? null,

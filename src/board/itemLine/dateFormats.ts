@@ -31,6 +31,9 @@ const COMMON_DENOMINATORS = [2, 3, 4, 5, 6, 7, 8, 9, 10, 12, 16];
 const CENTURY_START_YEAR = 2000;
 
 function parseNumber(text: string): number {
+  if (/^\d+$/.test(text)) {
+    return Number(text);
+  }
   const digits = text
     .replace(/[Oo]/g, "0")
     .replace(/[lI]/g, "1")

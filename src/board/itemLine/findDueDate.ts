@@ -2,7 +2,7 @@ import { formatISO, isExists } from "date-fns";
 
 import type { DateOnly } from "../../types";
 import { DATE_FORMATS, type DateParts } from "./dateFormats";
-import { getTextAfter, getTextBefore, type TextSpan } from "./lineText";
+import { findMatches, getTextAfter, getTextBefore, type TextSpan } from "./lineText";
 
 /** The span includes the date's cue words. */
 export interface DueDateMatch extends TextSpan {
@@ -64,7 +64,7 @@ function findWrittenDates(foldedLine: string): WrittenDate[] {
   const dates: WrittenDate[] = [];
   const isClaimed = new Uint8Array(foldedLine.length);
   for (const { pattern, readParts } of DATE_FORMATS) {
-    for (const match of foldedLine.matchAll(pattern)) {
+    for (const match of findMatches(foldedLine, pattern)) {
       const start = match.index;
       const end = start + match[0].length;
       const textBefore = getTextBefore(foldedLine, start);

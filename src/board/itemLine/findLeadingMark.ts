@@ -44,20 +44,24 @@ const EMPTY_BOX_PATTERNS = [
   /^\]/,
 ];
 
+/** One pattern that tries `patterns` in order, which is several times faster than a loop. */
+function combinePatterns(patterns: RegExp[]): RegExp {
+  return new RegExp(`^(?:${patterns.map((pattern) => pattern.source).join("|")})`);
+}
+
+const CHECKED_BOX = combinePatterns(CHECKED_BOX_PATTERNS);
 /** Each is optional. A tick may follow an empty box when it was drawn beside the box. */
-const MARK_SEQUENCE = [BULLET_PATTERNS, EMPTY_BOX_PATTERNS, CHECKED_BOX_PATTERNS];
+const MARK_SEQUENCE = [combinePatterns(BULLET_PATTERNS), combinePatterns(EMPTY_BOX_PATTERNS), CHECKED_BOX];
 const MARK_SEPARATOR = /^[-:•·](?= )/;
 
-/** Returns the length of the first match and of a space after it, or 0 when nothing matches. */
-function measurePrefix(text: string, patterns: RegExp[]): number {
-  for (const pattern of patterns) {
-    const match = pattern.exec(text);
-    if (match) {
-      const length = match[0].length;
-      return text[length] === " " ? length + 1 : length;
-    }
+/** Returns the length of the match and of a space after it, or 0 when nothing matches. */
+function measurePrefix(text: string, pattern: RegExp): number {
+  const match = pattern.exec(text);
+  if (!match) {
+    return 0;
   }
-  return 0;
+  const length = match[0].length;
+  return text[length] === " " ? length + 1 : length;
 }
 
 /** Finds a bullet or list number, a checkbox, or both. `line` must have normalized spaces. */
@@ -65,13 +69,13 @@ export function findLeadingMark(line: string): LeadingMark | null {
   const foldedLine = foldToAscii(line);
   let length = 0;
   let checked = false;
-  for (const patterns of MARK_SEQUENCE) {
-    const markLength = measurePrefix(foldedLine.slice(length), patterns);
+  for (const pattern of MARK_SEQUENCE) {
+    const markLength = measurePrefix(foldedLine.slice(length), pattern);
     length += markLength;
-    checked ||= patterns === CHECKED_BOX_PATTERNS && markLength > 0;
+    checked ||= pattern === CHECKED_BOX && markLength > 0;
   }
   if (length === 0) {
     return null;
   }
-  return { length: length + measurePrefix(foldedLine.slice(length), [MARK_SEPARATOR]), checked };
+  return { length: length + measurePrefix(foldedLine.slice(length), MARK_SEPARATOR), checked };
 }

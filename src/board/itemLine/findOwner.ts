@@ -1,5 +1,5 @@
 import { MAX_LENGTHS } from "../../types";
-import { getTextAfter, getTextBefore, type TextSpan } from "./lineText";
+import { findMatches, getTextAfter, getTextBefore, type TextSpan } from "./lineText";
 
 export interface OwnerMatch extends TextSpan {
   /** The name without "@" and without a label such as "Owner:". */
@@ -45,7 +45,7 @@ function isOwnerName(name: string): boolean {
 
 /** Finds the first "@name" in a line that `foldToAscii` returned. */
 export function findOwner(foldedLine: string): OwnerMatch | null {
-  for (const match of foldedLine.matchAll(MENTION)) {
+  for (const match of findMatches(foldedLine, MENTION)) {
     const name = match[1];
     const end = match.index + match[0].length;
     const textBefore = getTextBefore(foldedLine, match.index);

@@ -6,6 +6,8 @@ export interface TextSpan {
 
 /** The distance from an ASCII character to its full-width form. */
 const FULL_WIDTH_OFFSET = 0xfee0;
+/** Covers every character that `foldToAscii` replaces. Most lines have none. */
+const FOLDABLE_CHARACTER = /[\u2010-\u3017\uff01-\uff5e]/;
 
 /** Removes invisible characters and collapses white space, so that patterns need no `\s*`. */
 export function normalizeSpaces(line: string): string {
@@ -20,6 +22,9 @@ export function normalizeSpaces(line: string): string {
  * a span found in the result applies to `line`.
  */
 export function foldToAscii(line: string): string {
+  if (!FOLDABLE_CHARACTER.test(line)) {
+    return line;
+  }
   return line
     .replace(/[\uff01-\uff5e]/g, (character) =>
       String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
@@ -39,6 +44,11 @@ export function getTextBefore(text: string, index: number): string {
 
 export function getTextAfter(text: string, index: number): string {
   return text.slice(index, index + CONTEXT_LENGTH);
+}
+
+/** Skips `matchAll` when nothing matches, because it copies `pattern`, which is slow without a JIT. */
+export function findMatches(text: string, pattern: RegExp): RegExpExecArray[] {
+  return text.search(pattern) < 0 ? [] : [...text.matchAll(pattern)];
 }
 
 /** Overwrites `span` with `filler`, which keeps every other index valid. */
