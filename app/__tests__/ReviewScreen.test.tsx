@@ -170,7 +170,7 @@ describe("Choose Layout", () => {
     const { repository } = await renderReview();
     const createBoard = jest.spyOn(repository, "createBoard");
     await pressButton("Choose Layout");
-    const option = screen.getByRole("button", { name: "Notes" });
+    const option = await screen.findByRole("button", { name: "Notes" });
 
     await act(async () => [1, 2].forEach(() => fireEvent.press(option)));
 

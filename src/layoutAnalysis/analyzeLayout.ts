@@ -5,6 +5,7 @@ import { createDraftItem } from "./createDraftItem";
 import { findTitle } from "./findTitle";
 import { groupIntoColumns } from "./groupIntoColumns";
 import { omitLines } from "./lineGeometry";
+import { runAtOnce, type SlicedTask } from "./slicedTask";
 import { suggestLayout } from "./suggestLayout";
 import { createTextLines, getBlockText, type TextLine } from "./textLine";
 
@@ -16,15 +17,17 @@ function getName(lines: TextLine[]): string | null {
  * Rebuilds the board as it was drawn. Each included token ends up in the title, in a column name
  * or in one item. `imageSize` is that of the upright corrected image; only its aspect ratio matters.
  */
-export function analyzeLayout(
+export function* analyzeLayoutInSlices(
   tokens: readonly Token[],
   imageSize: Size,
   referenceDate: Date,
-): BoardDraft {
-  const lines = createTextLines(tokens, imageSize, referenceDate);
+): SlicedTask<BoardDraft> {
+  const lines = yield* createTextLines(tokens, imageSize, referenceDate);
+  yield;
   const titleLines = findTitle(lines);
   const columns = groupIntoColumns(omitLines(lines, titleLines));
   const layout = suggestLayout(columns);
+  yield;
   return {
     layout,
     title: getName(titleLines),
@@ -36,4 +39,13 @@ export function analyzeLayout(
       }),
     ),
   };
+}
+
+/** For callers that have no interface to keep responsive. */
+export function analyzeLayout(
+  tokens: readonly Token[],
+  imageSize: Size,
+  referenceDate: Date,
+): BoardDraft {
+  return runAtOnce(analyzeLayoutInSlices(tokens, imageSize, referenceDate));
 }

@@ -1,8 +1,8 @@
 import { findLeadingMark } from "../board/itemLine/findLeadingMark";
 import { parseItemLine } from "../board/parseItemLine";
 import { getIncludedTokens, groupTokensByLine, joinLines, joinTokens } from "../board/tokenText";
-import { getMedian } from "./getMedian";
 import type { Point, Size, Token } from "../types";
+import { getMedian } from "./getMedian";
 import {
   estimatePerspective,
   getScale,
@@ -10,6 +10,7 @@ import {
   type LineAxis,
   type Perspective,
 } from "./perspective";
+import type { SlicedTask } from "./slicedTask";
 
 /** In pixels of the straightened image. */
 interface LineGeometry {
@@ -35,6 +36,7 @@ interface LineContent {
 export interface TextLine extends LineGeometry, LineContent {}
 
 const MIN_FONT_SIZE_PX = 0.001;
+const LINES_PER_SLICE = 250;
 
 export function holdsOnlyFields(line: TextLine): boolean {
   return line.hasFields && line.itemText === "";
@@ -90,20 +92,23 @@ function getContent(lineTokens: Token[], referenceDate: Date): LineContent {
  * Returns the lines that have an included token, from top to bottom. Their excluded tokens still
  * count for the geometry, so excluding a word does not move its line.
  */
-export function createTextLines(
+export function* createTextLines(
   tokens: readonly Token[],
   imageSize: Size,
   referenceDate: Date,
-): TextLine[] {
+): SlicedTask<TextLine[]> {
   const tokenLines = groupTokensByLine(tokens).filter(
     (lineTokens) => getIncludedTokens(lineTokens).length > 0,
   );
   const axes = tokenLines.map((lineTokens) => getLineAxis(lineTokens, imageSize));
   const perspective = estimatePerspective(axes, imageSize.width);
-  return tokenLines
-    .map((lineTokens, index) => ({
-      ...getContent(lineTokens, referenceDate),
-      ...getGeometry(lineTokens, axes[index], perspective, imageSize.width),
-    }))
-    .sort((a, b) => a.centerY - b.centerY);
+  const lines: TextLine[] = [];
+  for (const lineTokens of tokenLines) {
+    const geometry = getGeometry(lineTokens, axes[lines.length], perspective, imageSize.width);
+    lines.push({ ...getContent(lineTokens, referenceDate), ...geometry });
+    if (lines.length % LINES_PER_SLICE === 0) {
+      yield;
+    }
+  }
+  return lines.sort((a, b) => a.centerY - b.centerY);
 }

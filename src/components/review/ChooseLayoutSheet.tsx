@@ -4,9 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { getIncludedTokens, groupTokensByLine } from "../../board/tokenText";
 import { useAppSelector } from "../../hooks/useStore";
-import { analyzeLayout } from "../../layoutAnalysis/analyzeLayout";
 import { createLineDraft } from "../../layoutAnalysis/createLineDraft";
-import { differsFromLineDraft } from "../../layoutAnalysis/differsFromLineDraft";
 import { selectTokens } from "../../store/capture/captureSlice";
 import { spacing, useWindowLayout } from "../../theme";
 import type { BoardLayout, Capture } from "../../types";
@@ -15,7 +13,7 @@ import { Sheet, Text } from "../ui";
 import { LayoutOption } from "./LayoutOption";
 import { MatchOption } from "./MatchOption";
 import { useBoardCreation } from "./useBoardCreation";
-import { getCorrectedImageSize } from "./useCorrectedImage";
+import { useMatchDraft } from "./useMatchDraft";
 
 const LAYOUTS: BoardLayout[] = ["checklist", "kanban", "notes"];
 
@@ -33,10 +31,11 @@ export function ChooseLayoutSheet({ capture, onCreated, onClose }: ChooseLayoutS
   const { createBoard, isCreating, failure } = useBoardCreation(capture.id, onCreated);
 
   const lineCount = useMemo(() => groupTokensByLine(getIncludedTokens(tokens)).length, [tokens]);
-  const matchDraft = useMemo(() => {
-    const draft = analyzeLayout(tokens, getCorrectedImageSize(capture), today);
-    return differsFromLineDraft(draft, tokens) ? draft : null;
-  }, [tokens, capture, today]);
+  const matchDraft = useMatchDraft(capture, tokens, today);
+  // The sheet opens a few frames later, so that its options do not move.
+  if (matchDraft === undefined) {
+    return null;
+  }
 
   return (
     <Sheet
