@@ -59,6 +59,11 @@ async function editItem(currentText, text) {
   await typeText("Item text", text);
 }
 
+function pressBackspace() {
+  const event = { nativeEvent: { key: "Backspace" }, preventDefault: jest.fn() };
+  fireEvent(screen.getByLabelText("Item text"), "keyPress", event);
+}
+
 function moveToBackground() {
   return act(async () => {
     for (const [, listener] of AppState.addEventListener.mock.calls) {
@@ -113,6 +118,25 @@ describe("typing", () => {
 
     expect(screen.getByLabelText("Board title")).toHaveDisplayValue("x".repeat(121));
     expect(screen.getByText(/Shorten the title to 120 characters/)).toBeOnTheScreen();
+  });
+
+  it("keeps an item when the Backspace that emptied it is reported after the change", async () => {
+    await openBoard();
+    await editItem("Send notes", "");
+
+    pressBackspace();
+
+    expect(screen.getByRole("checkbox", { name: "Empty item" })).toBeOnTheScreen();
+  });
+
+  it("deletes an emptied item at the next Backspace", async () => {
+    await openBoard();
+    await editItem("Send notes", "");
+    jest.setSystemTime(Date.now() + 200);
+
+    pressBackspace();
+
+    expect(screen.getAllByRole("checkbox")).toHaveLength(1);
   });
 
   it("refuses a merge that would exceed the length limit", async () => {

@@ -23,6 +23,9 @@ import { useDraftText } from "../useDraftText";
 
 const maxLength = MAX_LENGTHS.itemText;
 
+/** Android keyboards can report a Backspace after its text change. Within this time, it is one press. */
+const LATE_KEY_PRESS_MS = 150;
+
 interface ItemTextInputProps {
   item: Item;
   variant: TextVariant;
@@ -38,11 +41,13 @@ export function ItemTextInput({ item, variant, caretPosition }: ItemTextInputPro
   const { startEditing, stopEditing } = useEditorActions();
   const { text, setDraft, clearDraft } = useDraftText(item.text);
   const caretOffsetRef = useRef(caretPosition === "start" ? 0 : item.text.length);
+  const lastChangeTimeRef = useRef(0);
   const itemId = item.id;
   const isTooLong = getExcessLength(text, maxLength) > 0;
   const isBlank = text === "" && item.owner === "" && item.dueDate === null;
 
   function handleChangeText(typedText: string) {
+    lastChangeTimeRef.current = Date.now();
     if (getExcessLength(typedText, maxLength) > 0) {
       setDraft(typedText, item.text);
     } else {
@@ -70,7 +75,8 @@ export function ItemTextInput({ item, variant, caretPosition }: ItemTextInputPro
   }
 
   function handleKeyPress(event: TextInputKeyPressEvent) {
-    if (event.nativeEvent.key === "Backspace" && isBlank) {
+    const isNewPress = Date.now() - lastChangeTimeRef.current > LATE_KEY_PRESS_MS;
+    if (event.nativeEvent.key === "Backspace" && isBlank && isNewPress) {
       // Focus moves during this key event, which must not also delete from the previous item.
       event.preventDefault();
       const previousItemId = dispatch(deleteItemBackward(itemId));
