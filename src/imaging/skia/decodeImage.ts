@@ -27,9 +27,9 @@ function getContrastingBackground(pixels: Pixels): "black" | "white" {
   let alphaSum = 0;
   let luminanceSum = 0;
   for (let offset = 0; offset < data.length; offset += 4) {
-    const alpha = data[offset + 3] / 255;
-    alphaSum += alpha;
-    luminanceSum += alpha * getLuminance(data[offset], data[offset + 1], data[offset + 2]);
+    alphaSum += data[offset + 3] / 255;
+    // The colours are premultiplied, so this sum is weighted by alpha.
+    luminanceSum += getLuminance(data[offset], data[offset + 1], data[offset + 2]);
   }
   const isSparse = alphaSum < MAX_FOREGROUND_COVERAGE * pixels.width * pixels.height;
   return isSparse && luminanceSum > LIGHT_CONTENT_LEVEL * alphaSum ? "black" : "white";

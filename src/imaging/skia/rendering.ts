@@ -8,7 +8,7 @@ import { FULL_FRAME, scaleCorners } from "../quadrilateral";
 import { limitSize } from "../size";
 import {
   ALPHA_OPAQUE,
-  ALPHA_UNPREMULTIPLIED,
+  ALPHA_PREMULTIPLIED,
   BLEND_SOURCE,
   COLOR_RGBA_8888,
   FILTER_LINEAR,
@@ -64,7 +64,10 @@ export function renderImage(skia: SkiaApi, size: Size, draw: (canvas: SkCanvas) 
   });
 }
 
-/** Reads through the canvas, because `SkImage.readPixels` creates a GPU context on the device. */
+/**
+ * Reads through the canvas, because `SkImage.readPixels` creates a GPU context on the device. The
+ * colours stay premultiplied, which makes the read a plain copy and changes no opaque pixel.
+ */
 export function renderPixels(skia: SkiaApi, size: Size, draw: (canvas: SkCanvas) => void): Pixels {
   return runWithDisposal((track) => {
     const { width, height } = size;
@@ -74,7 +77,7 @@ export function renderPixels(skia: SkiaApi, size: Size, draw: (canvas: SkCanvas)
       width,
       height,
       colorType: COLOR_RGBA_8888,
-      alphaType: ALPHA_UNPREMULTIPLIED,
+      alphaType: ALPHA_PREMULTIPLIED,
     });
     if (!data) {
       throw new Error(`cannot read the pixels of a surface of size ${width}x${height}`);

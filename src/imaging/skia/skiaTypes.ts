@@ -18,7 +18,7 @@ export type SkiaApi = Pick<
 >;
 
 export const ALPHA_OPAQUE: AlphaType.Opaque = 1;
-export const ALPHA_UNPREMULTIPLIED: AlphaType.Unpremul = 3;
+export const ALPHA_PREMULTIPLIED: AlphaType.Premul = 2;
 export const BLEND_SOURCE: BlendMode.Src = 1;
 export const BLEND_COLOR_DODGE: BlendMode.ColorDodge = 18;
 export const COLOR_RGBA_8888: ColorType.RGBA_8888 = 4;
