@@ -7,17 +7,20 @@ import {
   openApp,
   storeBoards,
 } from "./support/app";
+import { dragWithoutFling } from "./support/captureFlow";
 import { getBoardRow, getTimestamp, storeCapture, storeSampleBoards } from "./support/history";
 import { expect, test } from "./support/test";
-import { dragByTouch, getCenter } from "./support/touch";
+import { getCenter } from "./support/touch";
 
 const SWIPE_DISTANCE_PX = 200;
 
 const listImages = (page) => page.evaluate(() => window.services.imageStore.listImages());
 
 async function swipeLeft(page, locator) {
+  // This also waits for the list to finish positioning its rows.
+  await locator.scrollIntoViewIfNeeded();
   const start = await getCenter(locator);
-  await dragByTouch(page, start, { ...start, x: start.x - SWIPE_DISTANCE_PX });
+  await dragWithoutFling(page, start, { ...start, x: start.x - SWIPE_DISTANCE_PX });
 }
 
 test.describe("with three boards", () => {
