@@ -35,6 +35,15 @@ function writeText(left, top, right, bottom, inkLevel = INK_LEVEL) {
   });
 }
 
+/** Print so small that its words merge into dashes, with a few upright strokes between the rows. */
+function writeSmallPrint(left, top, right, bottom) {
+  return fillShape(createRectangle(left, top, right, bottom), ({ x, y }, level) => {
+    const isDash = x % 12 < 8 && y % 24 >= 4 && y % 24 < 6;
+    const isUpright = x % 12 < 2 && y % 24 >= 15 && y % 24 < 21;
+    return isDash || isUpright ? 130 : level;
+  });
+}
+
 function drawRectangle(left, top, right, bottom) {
   const outer = paintShape(createRectangle(left, top, right, bottom), INK_LEVEL);
   const inner = paintShape(
@@ -70,6 +79,9 @@ describe("finds the board", () => {
   const tray = paintShape(createCorners([60, 236], [340, 251], [341, 263], [59, 248]), 90);
   const door = paintShape(createCorners([330, 35], [372, 33], [385, 253], [340, 250]), 100);
   const shadow = fillShape(createRectangle(220, 130, 400, 300), (_point, level) => level * 0.6);
+  const blinds = fillShape(createRectangle(355, 40, 385, 260), ({ x, y }) =>
+    x > 358 && x < 382 && y % 6 < 1.5 ? 150 : SURFACE_LEVEL,
+  );
   const glare = ({ x, y }, level) =>
     Math.min(255, level + 300 * Math.exp(-((x - 200) ** 2 + (y - 42) ** 2) / 900));
 
@@ -79,6 +91,7 @@ describe("finds the board", () => {
     ["inside its frame", WALL_LEVEL, [frame, board, text]],
     ["above its tray", WALL_LEVEL, [tray, board, text]],
     ["beside a door", WALL_LEVEL, [door, board, text]],
+    ["beside blinds", WALL_LEVEL, [blinds, board, text]],
     ["under a shadow", WALL_LEVEL, [board, text, shadow]],
     ["with glare on an edge", WALL_LEVEL, [board, text, glare]],
     ["around a drawn rectangle", WALL_LEVEL, [board, drawRectangle(90, 70, 310, 215), text]],
@@ -122,11 +135,30 @@ describe("returns the full frame", () => {
     expect(detectScene(backgroundLevel, ...layers).corners).toEqual(FULL_FRAME);
   });
 
+  it("when a rule replaces the missing edge of a board on a white wall", () => {
+    const toplessBoard = paintShape(createRectangle(60, -20, 340, 250), SURFACE_LEVEL);
+    const titleRule = paintShape(createRectangle(60, 20, 340, 22), INK_LEVEL);
+
+    const detection = detectScene(SURFACE_LEVEL - 20, toplessBoard, titleRule, text);
+
+    expect(detection.corners).toEqual(FULL_FRAME);
+  });
+
   it("for a photo of one pixel", () => {
     const pixels = createPixels({ width: 1, height: 1 }, () => [200, 200, 200]);
 
     expect(findSurface(pixels).corners).toEqual(FULL_FRAME);
   });
+});
+
+it("keeps the small print of a second board", () => {
+  const secondBoard = paintShape(createRectangle(5, 90, 52, 200), SURFACE_LEVEL);
+  const smallPrint = writeSmallPrint(12, 100, 46, 190);
+
+  const detection = detectScene(WALL_LEVEL, board, text, secondBoard, smallPrint);
+
+  const [topLeft, , , bottomLeft] = scaleCorners(detection.corners, SIZE);
+  expect(Math.max(topLeft.x, bottomLeft.x)).toBeLessThan(12);
 });
 
 describe("isLight", () => {

@@ -14,7 +14,7 @@ export type Ink = "dark" | "light";
 /** Points on the edges of strokes. */
 export interface Writing {
   certain: Point[];
-  /** Also has print so small that its letters merge, and with it some foliage and blinds. */
+  /** Also has print so small that its letters merge, and with it some foliage. */
   possible: Point[];
 }
 
@@ -30,12 +30,18 @@ const CELL_SIDE_PX = 12;
 const CERTAIN_CELL_STROKE_COUNT = 3;
 /** About one short word. A wall socket or a marker on the tray has fewer. */
 const MIN_CLUSTER_STROKE_COUNT = 70;
+/** The slats of blinds run in one orientation. Even merged letters have this many in the other. */
+const MIN_CROSS_STROKE_FRACTION = 0.1;
+/** Rules and frames beside text give fewer segment pixels for each stroke pixel. */
+const MAX_SEGMENT_TO_STROKE_RATIO = 3.5;
 /** Each outline is tested against every point, so only one stroke pixel in this many is kept. */
 const SAMPLE_INTERVAL = 4;
 
 interface Cell {
   points: Point[];
   verticalCount: number;
+  /** The edge pixels on straight segments, which are not strokes. */
+  segmentPixelCount: number;
 }
 
 /** Walks across the edge at an index, and checks that the background resumes after a stroke. */
@@ -64,47 +70,77 @@ function createStrokeTest(luminance: GrayImage, edges: EdgeMap, ink: Ink) {
   };
 }
 
-/** Keyed by `row × width + column`. */
-function groupIntoCells(strokeIndices: number[], edges: EdgeMap): Map<number, Cell> {
+function createCell(): Cell {
+  return { points: [], verticalCount: 0, segmentPixelCount: 0 };
+}
+
+/** `row × width + column` of the cell that holds the pixel at `index`. */
+function getCellKey(index: number, width: number): number {
+  const row = Math.floor(index / width / CELL_SIDE_PX);
+  return row * width + Math.floor((index % width) / CELL_SIDE_PX);
+}
+
+function groupIntoCells(
+  strokeIndices: number[],
+  segmentIndices: number[],
+  edges: EdgeMap,
+): Map<number, Cell> {
   const cells = new Map<number, Cell>();
   for (const index of strokeIndices) {
-    const point = getPixelCenter(index, edges.width);
-    const row = Math.floor(point.y / CELL_SIDE_PX);
-    const key = row * edges.width + Math.floor(point.x / CELL_SIDE_PX);
-    const cell = cells.get(key) ?? { points: [], verticalCount: 0 };
-    cell.points.push(point);
+    const key = getCellKey(index, edges.width);
+    const cell = cells.get(key) ?? createCell();
+    cell.points.push(getPixelCenter(index, edges.width));
     cell.verticalCount += Math.abs(edges.normalsX[index]) > Math.SQRT1_2 ? 1 : 0;
     cells.set(key, cell);
+  }
+  for (const index of segmentIndices) {
+    const cell = cells.get(getCellKey(index, edges.width));
+    if (cell) {
+      cell.segmentPixelCount += 1;
+    }
   }
   return cells;
 }
 
-/** Removes the cells connected to `seedKey` from `cells`, and returns their points. */
-function takeCluster(cells: Map<number, Cell>, seedKey: number, width: number): Point[] {
-  const points: Point[] = [];
+/** Removes the cells connected to `seedKey` from `cells`, and returns them merged into one. */
+function takeCluster(cells: Map<number, Cell>, seedKey: number, width: number): Cell {
+  const cluster = createCell();
   const keys = [seedKey];
   for (const key of keys) {
     const cell = cells.get(key);
     if (cell) {
       cells.delete(key);
-      points.push(...cell.points);
+      cluster.points.push(...cell.points);
+      cluster.verticalCount += cell.verticalCount;
+      cluster.segmentPixelCount += cell.segmentPixelCount;
       keys.push(key - 1, key + 1, key - width, key + width);
     }
   }
-  return points;
+  return cluster;
+}
+
+/** The stroke pixels in the less frequent of the two orientations. */
+function countCrossStrokes({ points, verticalCount }: Cell): number {
+  return Math.min(verticalCount, points.length - verticalCount);
+}
+
+/** Blinds and tiles leave a few strokes where their straight lines end or cross. */
+function isStriped(cluster: Cell): boolean {
+  return (
+    countCrossStrokes(cluster) < MIN_CROSS_STROKE_FRACTION * cluster.points.length ||
+    cluster.segmentPixelCount > MAX_SEGMENT_TO_STROKE_RATIO * cluster.points.length
+  );
 }
 
 function findClusterPoints(allCells: Map<number, Cell>, minStrokeCount: number, width: number) {
   const cells = new Map(
-    Array.from(allCells).filter(
-      ([, { points, verticalCount }]) =>
-        Math.min(verticalCount, points.length - verticalCount) >= minStrokeCount,
-    ),
+    Array.from(allCells).filter(([, cell]) => countCrossStrokes(cell) >= minStrokeCount),
   );
   return Array.from(cells.keys())
     .map((key) => takeCluster(cells, key, width))
-    .filter((points) => points.length >= MIN_CLUSTER_STROKE_COUNT)
-    .flatMap((points) => points.filter((_point, index) => index % SAMPLE_INTERVAL === 0));
+    .filter(({ points }) => points.length >= MIN_CLUSTER_STROKE_COUNT)
+    .filter((cluster) => !isStriped(cluster))
+    .flatMap(({ points }) => points.filter((_point, index) => index % SAMPLE_INTERVAL === 0));
 }
 
 export function findWriting(
@@ -114,12 +150,15 @@ export function findWriting(
   inks: Ink[],
 ): Writing {
   const isOnSegment = new Uint8Array(luminance.data.length);
-  for (const segment of segments) {
-    segment.indices.forEach((index) => (isOnSegment[index] = 1));
-  }
+  const segmentIndices = segments.flatMap((segment) => segment.indices);
+  segmentIndices.forEach((index) => (isOnSegment[index] = 1));
   const curveIndices = edges.indices.filter((index) => !isOnSegment[index]);
   const cellsByInk = inks.map((ink) =>
-    groupIntoCells(curveIndices.filter(createStrokeTest(luminance, edges, ink)), edges),
+    groupIntoCells(
+      curveIndices.filter(createStrokeTest(luminance, edges, ink)),
+      segmentIndices,
+      edges,
+    ),
   );
   const findPoints = (minStrokeCount: number) =>
     cellsByInk.flatMap((cells) => findClusterPoints(cells, minStrokeCount, edges.width));
