@@ -2,7 +2,6 @@ import { getButton, getSheet, openApp } from "./support/app";
 import {
   continueToReview,
   dragCorner,
-  dragWithoutFling,
   editToken,
   getCornerHandle,
   getPagePoint,
@@ -12,7 +11,7 @@ import {
   readUnfinishedCapture,
 } from "./support/captureFlow";
 import { expect, test } from "./support/test";
-import { getCenter, startTouch } from "./support/touch";
+import { dragByTouch, getCenter, startTouch } from "./support/touch";
 
 async function expectHandleAt(page, cornerName, expectedPoint) {
   await expect
@@ -87,7 +86,7 @@ test("the contrast slider sets the stored contrast", async ({ page }) => {
   const slider = page.getByRole("slider", { name: "Contrast" });
   const end = await getPagePoint(slider, { x: 1.05, y: 0.5 });
 
-  await dragWithoutFling(page, await getCenter(slider), end);
+  await dragByTouch(page, await getCenter(slider), end);
   await continueToReview(page);
 
   expect(await readUnfinishedCapture(page)).toMatchObject({ contrast: 100 });

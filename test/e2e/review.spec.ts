@@ -1,7 +1,6 @@
 import { getButton, getSheet, openApp } from "./support/app";
 import {
   chooseLayout,
-  dragWithoutFling,
   editToken,
   getPagePoint,
   getReviewImage,
@@ -15,25 +14,7 @@ import {
   waitForTokens,
 } from "./support/captureFlow";
 import { expect, test } from "./support/test";
-import { getCenter } from "./support/touch";
-
-async function pinchOpen(page, center, startDistance, endDistance) {
-  const session = await page.context().newCDPSession(page);
-  const dispatchTouch = (type, distance) =>
-    session.send("Input.dispatchTouchEvent", {
-      type,
-      touchPoints: [-1, 1].map((side, id) => ({
-        id,
-        x: center.x + (side * distance) / 2,
-        y: center.y,
-      })),
-    });
-  await dispatchTouch("touchStart", startDistance);
-  for (let distance = startDistance; distance <= endDistance; distance += 10) {
-    await dispatchTouch("touchMove", distance);
-  }
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
-}
+import { dragByTouch, getCenter, pinchOpen } from "./support/touch";
 
 test.describe("with fixed tokens", () => {
   test.beforeEach(async ({ page }) => {
@@ -58,7 +39,7 @@ test.describe("with fixed tokens", () => {
 
     await pinchOpen(page, focus, 100, 240);
     const zoomedBox = await getReviewImage(page).boundingBox();
-    await dragWithoutFling(page, focus, { x: focus.x + 60, y: focus.y });
+    await dragByTouch(page, focus, { x: focus.x + 60, y: focus.y });
     await tapTokenBox(page, "the");
 
     expect(zoomedBox.width).toBeGreaterThan(width * 1.5);

@@ -1,9 +1,8 @@
 import { choosePhoto, getButton, getPhotoPath, getSheet } from "./app";
 import { expect } from "./test";
-import { getCenter, startTouch } from "./touch";
+import { dragByTouch, getCenter } from "./touch";
 
 const RECOGNITION_TIMEOUT_MS = 120_000;
-const FLING_PREVENTION_DELAY_MS = 150;
 
 /** In the order of a capture's corners. */
 export const CORNER_NAMES = ["Top left", "Top right", "Bottom right", "Bottom left"];
@@ -49,18 +48,10 @@ export function getPhotoPoint(page, point) {
   return getPagePoint(page.getByLabel("Photo of the whiteboard"), point);
 }
 
-/** Stops the finger before it lifts. Chromium takes the tap after a fling as a request to stop it. */
-export async function dragWithoutFling(page, start, end) {
-  const touch = await startTouch(page, start);
-  await touch.moveTo(end);
-  await page.waitForTimeout(FLING_PREVENTION_DELAY_MS);
-  await touch.release();
-}
-
 /** Drags a corner to `point`, which is normalized to the photo. */
 export async function dragCorner(page, cornerName, point) {
   const start = await getCenter(getCornerHandle(page, cornerName));
-  await dragWithoutFling(page, start, await getPhotoPoint(page, point));
+  await dragByTouch(page, start, await getPhotoPoint(page, point));
 }
 
 export function getReviewImage(page) {

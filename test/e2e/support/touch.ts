@@ -1,4 +1,6 @@
 const MOVE_STEP_COUNT = 12;
+/** Chromium turns a release in motion into a fling, and takes the next tap as a request to stop it. */
+const FLING_PREVENTION_DELAY_MS = 150;
 
 export async function getCenter(locator) {
   const box = await locator.boundingBox();
@@ -24,6 +26,7 @@ export async function startTouch(page, start) {
       position = end;
     },
     async release() {
+      await page.waitForTimeout(FLING_PREVENTION_DELAY_MS);
       await dispatchTouch("touchEnd", []);
       await session.detach();
     },
@@ -35,4 +38,22 @@ export async function dragByTouch(page, start, end, { holdMs = 0 } = {}) {
   await page.waitForTimeout(holdMs);
   await touch.moveTo(end);
   await touch.release();
+}
+
+export async function pinchOpen(page, center, startDistance, endDistance) {
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, distance) =>
+    session.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: [-1, 1].map((side, id) => ({
+        id,
+        x: center.x + (side * distance) / 2,
+        y: center.y,
+      })),
+    });
+  await dispatchTouch("touchStart", startDistance);
+  for (let distance = startDistance; distance <= endDistance; distance += 10) {
+    await dispatchTouch("touchMove", distance);
+  }
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
