@@ -131,6 +131,28 @@ describe("camera", () => {
   });
 });
 
+describe("start timeout", () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it("reports a camera that is not ready after 10 s as unavailable", async () => {
+    renderCapture(buildPermission("granted"));
+    await layOutStage();
+
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    expect(screen.getByText("Camera unavailable")).toBeOnTheScreen();
+  });
+
+  it("does not stop a camera that is ready", async () => {
+    await startCamera();
+
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    expect(screen.getByTestId("camera")).toBeOnTheScreen();
+  });
+});
+
 it("lists a photo in History when the user leaves during its import", async () => {
   const { photoPicker } = renderCapture(buildPermission("denied"));
   let finishReading;
