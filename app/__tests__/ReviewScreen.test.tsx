@@ -107,6 +107,30 @@ describe("selection", () => {
   });
 });
 
+describe("Next to check", () => {
+  async function pressNextToCheck(pressCount) {
+    for (let pressIndex = 0; pressIndex < pressCount; pressIndex++) {
+      await pressButton("Next to check");
+    }
+  }
+
+  it("ends after both doubtful tokens, although neither is edited", async () => {
+    await renderReview();
+
+    await pressNextToCheck(3);
+
+    expect(screen.getByText("No more words to check")).toBeOnTheScreen();
+  });
+
+  it("starts again from the first doubtful token after the end", async () => {
+    await renderReview();
+
+    await pressNextToCheck(4);
+
+    expect(screen.getByLabelText("Word text")).toHaveDisplayValue("rnarkers");
+  });
+});
+
 describe("keyboard", () => {
   const getDefaultState = useKeyboardState.getMockImplementation();
   afterEach(() => useKeyboardState.mockImplementation(getDefaultState));

@@ -54,9 +54,13 @@ function needsCheck(token: Token): boolean {
   return token.included && token.editedText === null && isBelowHighConfidence(token.confidence);
 }
 
-/** Finds the next doubtful token that is neither edited nor excluded, and wraps at the end. */
-export function findNextTokenToCheck(tokens: Token[], selectedId: string | null): Token | null {
+/** Finds the next doubtful token that is not edited, excluded or visited, and wraps at the end. */
+export function findNextTokenToCheck(
+  tokens: Token[],
+  selectedId: string | null,
+  visitedIds: ReadonlySet<string>,
+): Token | null {
   const startIndex = tokens.findIndex((token) => token.id === selectedId) + 1;
   const candidates = [...tokens.slice(startIndex), ...tokens.slice(0, startIndex)];
-  return candidates.find((token) => token.id !== selectedId && needsCheck(token)) ?? null;
+  return candidates.find((token) => !visitedIds.has(token.id) && needsCheck(token)) ?? null;
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
@@ -31,6 +31,8 @@ export function useTokenSelection(): TokenSelection {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isFocusRequested, setIsFocusRequested] = useState(false);
   const [isFiltered, setIsFiltered] = useState(false);
+  /** A doubtful word that was read correctly needs no edit, so moving on from it counts as a check. */
+  const visitedIdsRef = useRef(new Set<string>());
 
   const editToken = useCallback((tokenId: string) => {
     setSelectedId(tokenId);
@@ -47,8 +49,15 @@ export function useTokenSelection(): TokenSelection {
   }, []);
 
   function selectNextToCheck() {
-    const nextToken = findNextTokenToCheck(selectTokens(store.getState()), selectedId);
+    const visitedIds = visitedIdsRef.current;
+    if (selectedId !== null) {
+      visitedIds.add(selectedId);
+    }
+    const nextToken = findNextTokenToCheck(selectTokens(store.getState()), selectedId, visitedIds);
     if (nextToken === null) {
+      // A further tap starts another pass.
+      visitedIds.clear();
+      setSelectedId(null);
       Keyboard.dismiss();
       showToast({ message: t("review.nothingToCheck"), tone: "success" });
     } else {

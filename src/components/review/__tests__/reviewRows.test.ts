@@ -24,17 +24,17 @@ describe("createReviewRows", () => {
 
 describe("findNextTokenToCheck", () => {
   it("starts at the first doubtful token", () => {
-    expect(findNextTokenToCheck(SAMPLE_TOKENS, null).text).toBe("rnarkers");
+    expect(findNextTokenToCheck(SAMPLE_TOKENS, null, new Set()).text).toBe("rnarkers");
   });
 
   it("wraps after the last doubtful token", () => {
-    expect(findNextTokenToCheck(SAMPLE_TOKENS, "token-1-1").text).toBe("rnarkers");
+    expect(findNextTokenToCheck(SAMPLE_TOKENS, "token-1-1", new Set()).text).toBe("rnarkers");
   });
 
   it("skips edited and excluded tokens", () => {
     const tokens = correctTokens(SAMPLE_TOKENS, { rnarkers: "markers", the: null });
 
-    expect(findNextTokenToCheck(tokens, null)).toBeNull();
+    expect(findNextTokenToCheck(tokens, null, new Set())).toBeNull();
   });
 });
 
