@@ -5,10 +5,6 @@ import type { Box, Point, Size } from "../../types";
 /** A rectangle in the points of a view. */
 export type Rect = Point & Size;
 
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
 /** The largest centred rectangle of `contentSize`'s shape that leaves `margin` on each side. */
 export function getFittedRect(contentSize: Size, stageSize: Size, margin: number): Rect {
   const scale = Math.min(

@@ -1,8 +1,10 @@
 "worklet";
 
+import { clamp } from "react-native-reanimated";
+
 import { mapCorners } from "../../imaging/quadrilateral";
 import type { Point, Quadrilateral, Size } from "../../types";
-import { clamp, getStagePoint } from "../capture/stageGeometry";
+import { getStagePoint } from "../capture/stageGeometry";
 import type { Rect } from "../capture/stageGeometry";
 
 export const MAGNIFIER_SIZE = 124;

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -6,7 +6,13 @@ import { scheduleOnRN } from "react-native-worklets";
 import { durationsMs } from "../../theme";
 import type { Point } from "../../types";
 import type { Rect } from "../capture/stageGeometry";
-import { clampZoom, getRevealingZoom, getUnzoomedPoint, scaleZoom } from "./zoomGeometry";
+import {
+  clampZoom,
+  getRevealingZoom,
+  getUnzoomedPoint,
+  resizeZoom,
+  scaleZoom,
+} from "./zoomGeometry";
 import type { ZoomBounds } from "./zoomGeometry";
 
 const MAX_TAP_DISTANCE = 10;
@@ -18,8 +24,12 @@ export function useImageZoom(bounds: ZoomBounds, onTap: (point: Point, scale: nu
   /** The scale after the last gesture, which is all that React needs to know. */
   const [settledScale, setSettledScale] = useState(1);
   const { width, height } = bounds.stageSize;
+  const previousBoundsRef = useRef(bounds);
 
-  useEffect(() => zoom.set(clampZoom(zoom.get(), bounds)), [zoom, bounds]);
+  useEffect(() => {
+    zoom.set(resizeZoom(zoom.get(), previousBoundsRef.current, bounds));
+    previousBoundsRef.current = bounds;
+  }, [zoom, bounds]);
 
   const gesture = useMemo(() => {
     const pinch = Gesture.Pinch()

@@ -1,7 +1,9 @@
 "worklet";
 
+import { clamp } from "react-native-reanimated";
+
 import type { Point, Size } from "../../types";
-import { clamp } from "../capture/stageGeometry";
+import { getStagePoint } from "../capture/stageGeometry";
 import type { Rect } from "../capture/stageGeometry";
 
 export const MAX_ZOOM_SCALE = 8;
@@ -43,6 +45,26 @@ export function scaleZoom(zoom: Zoom, factor: number, focus: Point, bounds: Zoom
   return clampZoom({ scale, x: focus.x - anchor.x * scale, y: focus.y - anchor.y * scale }, bounds);
 }
 
+/** Shows the unzoomed `point` as near to the centre of the stage as the image allows. */
+function getCenteringZoom(scale: number, point: Point, bounds: ZoomBounds): Zoom {
+  const { width, height } = bounds.stageSize;
+  return clampZoom(
+    { scale, x: width / 2 - point.x * scale, y: height / 2 - point.y * scale },
+    bounds,
+  );
+}
+
+/** Keeps the same part of the image in the centre when the stage changes size. */
+export function resizeZoom(zoom: Zoom, previousBounds: ZoomBounds, bounds: ZoomBounds): Zoom {
+  const { stageSize, imageRect } = previousBounds;
+  const center = getUnzoomedPoint({ x: stageSize.width / 2, y: stageSize.height / 2 }, zoom);
+  const imagePoint = {
+    x: (center.x - imageRect.x) / imageRect.width,
+    y: (center.y - imageRect.y) / imageRect.height,
+  };
+  return getCenteringZoom(zoom.scale, getStagePoint(imagePoint, bounds.imageRect), bounds);
+}
+
 /** Returns `zoom` when it shows all of the unzoomed `rect`, and otherwise centres `rect`. */
 export function getRevealingZoom(zoom: Zoom, rect: Rect, bounds: ZoomBounds): Zoom {
   const { width, height } = bounds.stageSize;
@@ -56,7 +78,6 @@ export function getRevealingZoom(zoom: Zoom, rect: Rect, bounds: ZoomBounds): Zo
   if (isVisible) {
     return zoom;
   }
-  const x = width / 2 - (rect.x + rect.width / 2) * zoom.scale;
-  const y = height / 2 - (rect.y + rect.height / 2) * zoom.scale;
-  return clampZoom({ scale: zoom.scale, x, y }, bounds);
+  const center = { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
+  return getCenteringZoom(zoom.scale, center, bounds);
 }

@@ -4,6 +4,7 @@ import {
   getUnzoomedPoint,
   IMAGE_MARGIN,
   MAX_ZOOM_SCALE,
+  resizeZoom,
   scaleZoom,
 } from "../zoomGeometry";
 
@@ -46,4 +47,16 @@ it("centres a box that is out of view", () => {
   const zoom = getRevealingZoom({ scale: 4, x: -100, y: -200 }, box, BOUNDS);
 
   expect(getUnzoomedPoint({ x: 216, y: 200 }, zoom)).toEqual({ x: 300, y: 250 });
+});
+
+it("keeps the middle of the image in the centre when the stage shrinks", () => {
+  const zoom = scaleZoom(NO_ZOOM, 4, { x: 216, y: 200 }, BOUNDS);
+  const smallBounds = {
+    stageSize: { width: 232, height: 200 },
+    imageRect: { x: 16, y: 25, width: 200, height: 150 },
+  };
+
+  const resizedZoom = resizeZoom(zoom, BOUNDS, smallBounds);
+
+  expect(getUnzoomedPoint({ x: 116, y: 100 }, resizedZoom)).toEqual({ x: 116, y: 100 });
 });
