@@ -7,10 +7,9 @@ import {
   openApp,
   storeBoards,
 } from "./support/app";
-import { dragWithoutFling } from "./support/captureFlow";
 import { getBoardRow, getTimestamp, storeCapture, storeSampleBoards } from "./support/history";
 import { expect, test } from "./support/test";
-import { getCenter } from "./support/touch";
+import { dragByTouch, getCenter } from "./support/touch";
 
 const SWIPE_DISTANCE_PX = 200;
 
@@ -20,7 +19,7 @@ async function swipeLeft(page, locator) {
   // This also waits for the list to finish positioning its rows.
   await locator.scrollIntoViewIfNeeded();
   const start = await getCenter(locator);
-  await dragWithoutFling(page, start, { ...start, x: start.x - SWIPE_DISTANCE_PX });
+  await dragByTouch(page, start, { ...start, x: start.x - SWIPE_DISTANCE_PX });
 }
 
 test.describe("with three boards", () => {
