@@ -52,7 +52,12 @@ export function TextField({
         </Text>
       )}
       <View
-        style={[styles.box, isFocused && styles.focusedBox, !!errorMessage && styles.invalidBox]}
+        style={[
+          styles.box,
+          !icon && styles.outlinedBox,
+          isFocused && styles.focusedBox,
+          !!errorMessage && styles.invalidBox,
+        ]}
       >
         {icon && <Icon name={icon} size={22} />}
         <TextInput
@@ -94,6 +99,8 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
+  // Without an icon, the outline is all that shows an empty field.
+  outlinedBox: { borderColor: colors.borderStrong },
   focusedBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.danger },
   input: {
