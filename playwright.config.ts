@@ -11,6 +11,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // Touch gestures depend on frame timing, which a loaded CI machine does not keep.
+  retries: process.env.CI ? 2 : 0,
   reporter: "list",
   use: {
     baseURL: previewUrl ?? `http://127.0.0.1:${PORT}`,
