@@ -144,6 +144,17 @@ describe("returns the full frame", () => {
     expect(detection.corners).toEqual(FULL_FRAME);
   });
 
+  it("when a row of sticky notes replaces the missing edge", () => {
+    const toplessBoard = paintShape(createRectangle(60, -20, 340, 250), SURFACE_LEVEL);
+    const notes = [70, 138, 206, 274].map((left) =>
+      paintShape(createRectangle(left, 30, left + 52, 70), 170),
+    );
+
+    const detection = detectScene(WALL_LEVEL, toplessBoard, ...notes, text);
+
+    expect(detection.corners).toEqual(FULL_FRAME);
+  });
+
   it("for a photo of one pixel", () => {
     const pixels = createPixels({ width: 1, height: 1 }, () => [200, 200, 200]);
 

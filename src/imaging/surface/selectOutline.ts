@@ -6,7 +6,7 @@
 import type { Pixels, Point, Quadrilateral } from "../../types";
 import { getSignedArea } from "../quadrilateral";
 import { getSupportPx } from "./findLines";
-import type { Outline } from "./findOutlines";
+import type { Outline, Side } from "./findOutlines";
 import type { Writing } from "./findWriting";
 import { connectPoints, getOffset, getPosition } from "./line";
 import {
@@ -62,8 +62,12 @@ function countPointsOutside(
     .length;
 }
 
+function isUnbroken(side: Side): boolean {
+  return side.supportPx >= MIN_UNBROKEN_COVERAGE * side.lengthPx;
+}
+
 function hasUnbrokenSides(outline: Outline): boolean {
-  return outline.sides.every((side) => side.supportPx >= MIN_UNBROKEN_COVERAGE * side.lengthPx);
+  return outline.sides.every(isUnbroken);
 }
 
 /** An outline with a broken side is doubtful, so it must also keep what may be writing. */
@@ -101,14 +105,17 @@ function hasEdgePastSide({ sides }: Outline, sideIndex: number): boolean {
  * other sides have more contrast than a drawn rectangle's, but less than on a coloured wall. Its
  * edges also end at its corners.
  */
-function hasDrawnSide(outline: Outline, pixels: Pixels): boolean {
+function hasSideOnSurface(outline: Outline, pixels: Pixels): boolean {
   const contrasts = outline.sides.map((_side, index) =>
     getSideContrast(pixels, getSideEnds(outline, index)),
   );
   const [lowest, , secondHighest] = [...contrasts].sort((first, second) => first - second);
   const isWhiteOnWhite = secondHighest >= MIN_WALL_CONTRAST && secondHighest < MIN_CLEAR_CONTRAST;
+  // A rule has little contrast, and a row of sticky notes has gaps.
   const dividesBoard = contrasts.some(
-    (contrast, index) => contrast < MAX_CROWDED_DRAWN_CONTRAST && hasEdgePastSide(outline, index),
+    (contrast, index) =>
+      (contrast < MAX_CROWDED_DRAWN_CONTRAST || !isUnbroken(outline.sides[index])) &&
+      hasEdgePastSide(outline, index),
   );
   return dividesBoard || (lowest <= MAX_DRAWN_CONTRAST && !isWhiteOnWhite);
 }
@@ -161,7 +168,7 @@ export function selectOutline(
     .slice(0, MAX_ATTEMPT_COUNT)
     .find(
       (outline) =>
-        !hasDrawnSide(outline, pixels) &&
+        !hasSideOnSurface(outline, pixels) &&
         keepsWriting(outline, writing) &&
         !mayBeLargeLetters(outline, pixels, writing),
     );
