@@ -120,7 +120,7 @@ function findCandidates(items: Item[], lines: SourceLine[], referenceDate: Date)
 
   function extendCandidate(candidate: Candidate, itemFeatures: Set<string>): Candidate[] {
     const nextLine = linesBelow.get(candidate.lines[candidate.lines.length - 1]);
-    if (nextLine === undefined) {
+    if (nextLine === undefined || candidate.similarity === 1) {
       return [candidate];
     }
     const extendedLines = [...candidate.lines, nextLine];
