@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 import path from "node:path";
 
 import { expect, test } from "../e2e/support/test";
