@@ -51,7 +51,11 @@ function combinePatterns(patterns: RegExp[]): RegExp {
 
 const CHECKED_BOX = combinePatterns(CHECKED_BOX_PATTERNS);
 /** Each is optional. A tick may follow an empty box when it was drawn beside the box. */
-const MARK_SEQUENCE = [combinePatterns(BULLET_PATTERNS), combinePatterns(EMPTY_BOX_PATTERNS), CHECKED_BOX];
+const MARK_SEQUENCE = [
+  combinePatterns(BULLET_PATTERNS),
+  combinePatterns(EMPTY_BOX_PATTERNS),
+  CHECKED_BOX,
+];
 const MARK_SEPARATOR = /^[-:•·](?= )/;
 
 /** Returns the length of the match and of a space after it, or 0 when nothing matches. */
