@@ -2,9 +2,11 @@
 
 const MAX_DOUBTFUL_CONFIDENCE = 0.97;
 const DATE_WITH_LETTERS = /^(?=.*\d.*\d)[\dOolI]{1,4}([-/][\dOolI]{1,2}){1,2}$/;
+/** Leaves out l, which after a number may mean litres. */
+const NUMBER_WITH_LETTER_O = /^\d[\dOo]*\W*$/;
 
-function correctDate(date: string): string {
-  return date.replace(/[Oo]/g, "0").replace(/[lI]/g, "1");
+function correctDigits(word: string): string {
+  return word.replace(/[Oo]/g, "0").replace(/[lI]/g, "1");
 }
 
 /** A zero in a word that has no other digit, as in "0mar". The model can be confident of it. */
@@ -15,9 +17,12 @@ function correctZero(word: string): string {
     .replace(/^(@?[A-Za-z]+)0(?=[A-Z]+\W*$)/, "$1O");
 }
 
-/** No English word starts with l and one of these consonants, as "ldeas" and "lnvite" do. */
+/**
+ * No English word starts with l and one of these consonants, as "ldeas" and "lnvite" do.
+ * Abbreviations such as "ltd" and "lvl" do, so a longer word needs a vowel.
+ */
 function correctInitialL(word: string): string {
-  return word.replace(/^(@?)l(?=[dfmnrstv][a-z]*\W*$)/, "$1I");
+  return word.replace(/^(@?)l(?=([fnst]|ts|[dfmnrstv][a-z]*[aeiouy][a-z]*)\W*$)/, "$1I");
 }
 
 /** These letters differ from their capitals only in size, and a name starts with a capital. */
@@ -27,6 +32,6 @@ function correctOwnerInitial(word: string): string {
 
 export function correctLookalikes(word: string, confidence: number): string {
   if (confidence >= MAX_DOUBTFUL_CONFIDENCE) return correctZero(word);
-  if (DATE_WITH_LETTERS.test(word)) return correctDate(word);
+  if (DATE_WITH_LETTERS.test(word) || NUMBER_WITH_LETTER_O.test(word)) return correctDigits(word);
   return correctOwnerInitial(correctInitialL(correctZero(word)));
 }
