@@ -6,7 +6,6 @@ import { getRecognizerInputSize, type InferenceModels } from "./inferenceModels"
 import { cropStrip, type LineStrip } from "./lineStrip";
 import { MIN_INK_CONTRAST } from "./residue";
 import type { Segment } from "./segmentStrip";
-
 import { getSum } from "./statistics";
 
 /** A doubtful line is tried again at these widths, since handwriting is often wide or narrow. */

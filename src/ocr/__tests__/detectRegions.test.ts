@@ -31,6 +31,14 @@ it("looks again at the largest copy when it finds nothing", async () => {
   expect((await detectCore(PHOTO_SIZE, 0)).maxWidth).toBe(2048);
 });
 
+it("looks again at the smallest copy when all the text is very large", async () => {
+  expect((await detectCore(PHOTO_SIZE, 400)).inputSizes.at(-1).width).toBe(256);
+});
+
+it("does not look at the smallest copy when it finds nothing", async () => {
+  expect((await detectCore(PHOTO_SIZE, 0)).inputSizes.at(-1).width).toBe(2048);
+});
+
 it("returns a line that crosses the boundary of two tiles once", async () => {
   const { regions } = await detectCore(PHOTO_SIZE, 48);
 
