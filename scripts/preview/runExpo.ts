@@ -1,15 +1,9 @@
 import { spawnSync } from "node:child_process";
 import path from "node:path";
 
-export const PREVIEW_DIRECTORY = path.resolve(__dirname, "../../dev");
+import { OFFLINE_EXPO_ENVIRONMENT } from "../expoEnvironment";
 
-/** With these set, the Expo CLI makes no outside connection and leaves tsconfig.json alone. */
-const OFFLINE_ENVIRONMENT = {
-  EXPO_OFFLINE: "1",
-  EXPO_NO_TELEMETRY: "1",
-  EXPO_NO_TYPESCRIPT_SETUP: "1",
-  EXPO_UNSTABLE_HEADLESS: "1",
-};
+export const PREVIEW_DIRECTORY = path.resolve(__dirname, "../../dev");
 
 /** Runs the Expo CLI in `projectDirectory` until it exits. Throws on a non-zero exit status. */
 export function runExpo(projectDirectory: string, cliArguments: string[]): void {
@@ -18,7 +12,7 @@ export function runExpo(projectDirectory: string, cliArguments: string[]): void 
     [require.resolve("expo/bin/cli"), ...cliArguments],
     {
       cwd: projectDirectory,
-      env: { ...process.env, ...OFFLINE_ENVIRONMENT },
+      env: { ...process.env, ...OFFLINE_EXPO_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: "1" },
       stdio: "inherit",
     },
   );
